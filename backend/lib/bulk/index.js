@@ -1,0 +1,3 @@
+export async function createBulk() {
+	return {}
+}

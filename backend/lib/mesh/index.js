@@ -1,0 +1,3 @@
+export async function createMesh() {
+	return { broadcast() {}, sendTo() {}, onMessage() {} }
+}

@@ -1,0 +1,7 @@
+export function attach() {
+	return { commands: {} }
+}
+
+export function createPorts() {
+	return {}
+}

@@ -1,0 +1,6 @@
+export default {
+	useTabs: true,
+	tabWidth: 2,
+	semi: false,
+	singleQuote: true,
+}

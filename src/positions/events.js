@@ -1,0 +1,2 @@
+export const toNode = {}
+export const toPhone = {}

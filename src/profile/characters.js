@@ -1,0 +1,2 @@
+// Hermes has no Intl.Segmenter.
+export { countGraphemes as countCharacters } from 'unicode-segmenter/grapheme'
