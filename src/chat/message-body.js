@@ -1,0 +1,84 @@
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js'
+import * as v from 'valibot'
+import { MAX_PREVIEW_BYTES } from '../photos/limits.js'
+import {
+	isShowable,
+	MAX_SEALED_PHOTO_BYTES,
+	PHOTO_KEY_BYTES,
+} from '../photos/sealed-photo.js'
+import { MAX_MESSAGE_CODE_UNITS } from './fields.js'
+
+const MAX_NAME_CODE_UNITS = 192
+
+const whole = (min, max) =>
+	v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max))
+const bytes = (rule) => v.pipe(v.instance(Uint8Array), rule)
+
+const photoPart = v.pipe(
+	v.tuple([
+		bytes(v.length(32)),
+		whole(1, MAX_SEALED_PHOTO_BYTES),
+		bytes(v.length(PHOTO_KEY_BYTES)),
+		whole(1, 0xffff),
+		whole(1, 0xffff),
+		v.nullable(bytes(v.maxLength(MAX_PREVIEW_BYTES))),
+	]),
+	// The bytes are copied: a view would keep the whole batch that they came in alive.
+	v.transform(([blobId, size, key, width, height, preview]) => ({
+		blobId: bytesToHex(blobId),
+		size,
+		key: Uint8Array.from(key),
+		width,
+		height,
+		preview: preview && isShowable(preview) ? Uint8Array.from(preview) : null,
+	})),
+)
+
+/** The opened body of a `msg` or `lora_text`. Later releases may add items and extras. */
+export const messageBody = v.pipe(
+	v.tuple([
+		v.nullable(whole(0, Number.MAX_SAFE_INTEGER)),
+		v.pipe(v.string(), v.maxLength(MAX_NAME_CODE_UNITS)),
+		whole(0, 0xffffff),
+		v.pipe(v.string(), v.maxLength(MAX_MESSAGE_CODE_UNITS)),
+		v.optional(
+			v.object({
+				handheld: v.optional(v.boolean(), false),
+				photo: v.optional(photoPart),
+			}),
+			{},
+		),
+	]),
+	v.transform(([seconds, callsign, color, text, { handheld, photo }]) => ({
+		sentAt: seconds === null ? null : seconds * 1000,
+		callsign,
+		color: `#${color.toString(16).padStart(6, '0').toUpperCase()}`,
+		text,
+		handheld,
+		photo,
+	})),
+)
+
+/** An array, with the rare fields in a trailing map, since each byte costs airtime. */
+export function encodeMessage({
+	sentAt,
+	callsign,
+	color,
+	text,
+	handheld,
+	photo,
+}) {
+	const body = [
+		sentAt > 0 ? Math.floor(sentAt / 1000) : null,
+		callsign,
+		parseInt(color.slice(1), 16),
+		text,
+	]
+	if (handheld) body.push({ handheld })
+	else if (photo) body.push({ photo: encodePhoto(photo) })
+	return body
+}
+
+function encodePhoto({ blobId, size, key, width, height, preview }) {
+	return [hexToBytes(blobId), size, key, width, height, preview]
+}
