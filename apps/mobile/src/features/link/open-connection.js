@@ -1,0 +1,9 @@
+import { router } from 'expo-router'
+
+/** Someone who left the wizard early still needs its first steps. */
+export function openConnection(client) {
+	const { joined, hasPassphrase } = client.team.store.getState()
+	const { state } = client.link.store.getState()
+	const prepared = joined || hasPassphrase || state !== 'standalone'
+	router.push(prepared ? '/connection' : '/setup')
+}

@@ -1,0 +1,2 @@
+/** iOS sends local addresses over Wi-Fi by itself. */
+export async function bindToWifi() {}

@@ -1,0 +1,2 @@
+/** Only a browser needs one. */
+export const secureAddress = () => undefined
