@@ -1,3 +1,4 @@
+export const PROTOCOL_VERSION = 1
 export const DEFAULT_PORT = 4780
 
 /** Holds 1,000 of the longest emoji, or a photo's preview. */
@@ -14,3 +15,5 @@ export const RECONNECT_FIRST_MS = 2000
 export const RECONNECT_MAX_MS = 30_000
 export const ACK_TIMEOUT_MS = 60_000
 export const HISTORY_MS = 30 * 24 * 60 * 60 * 1000
+/** Envelope keys in one `offer`. */
+export const MAX_OFFER_KEYS = 250
