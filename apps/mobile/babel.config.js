@@ -1,4 +1,5 @@
-module.exports = (api) => {
-	api.cache(true)
-	return { presets: ['babel-preset-expo'] }
-}
+module.exports = (api) => ({
+	presets: ['babel-preset-expo'],
+	// Metro splits bundles at import(), which Jest's module system cannot run.
+	plugins: api.env('test') ? ['./testing/import-as-require'] : [],
+})

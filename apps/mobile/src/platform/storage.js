@@ -1,10 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
 
+// multiGet compares every key with every other, which would take seconds for a long history.
+const KEYS_PER_READ = 250
+
 export const storage = {
 	async getMany(keys) {
-		if (keys.length === 0) return []
-		const pairs = await AsyncStorage.multiGet(keys)
+		const pairs = []
+		for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+			const some = keys.slice(start, start + KEYS_PER_READ)
+			pairs.push(...(await AsyncStorage.multiGet(some)))
+		}
 		return pairs.map(([, text]) =>
 			text == null ? undefined : toByteArray(text),
 		)
@@ -31,9 +37,5 @@ export const storage = {
 		return all.filter((key) => key.startsWith(prefix)).sort()
 	},
 
-	// On iOS, clear() fails when nothing was ever stored.
-	async clear() {
-		const all = await AsyncStorage.getAllKeys()
-		if (all.length > 0) await AsyncStorage.clear()
-	},
+	clear: () => AsyncStorage.clear(),
 }

@@ -1,45 +1,8 @@
 import { Platform } from 'react-native'
+// JSON, so that the native build settings can read it too.
+import palettes from './palettes.json'
 
-export const palettes = {
-	light: {
-		background: '#FFFFFF',
-		surface: '#F1F3F6',
-		border: '#CCD1D9',
-		outline: '#7C8594',
-		text: '#14171C',
-		muted: '#555D6B',
-		primary: '#0057E0',
-		primarySurface: '#E3EDFF',
-		onPrimary: '#FFFFFF',
-		danger: '#C4161C',
-		dangerSurface: '#FDE9E8',
-		warning: '#8A4B00',
-		warningSurface: '#FFF0D1',
-		success: '#0F7338',
-		successSurface: '#E1F5E8',
-		scrim: 'rgba(14, 17, 22, 0.5)',
-		onTeam: '#FFFFFF',
-	},
-	dark: {
-		background: '#0E1116',
-		surface: '#1C212A',
-		border: '#39414F',
-		outline: '#727C8D',
-		text: '#F2F4F7',
-		muted: '#A5AEBC',
-		primary: '#6EA8FF',
-		primarySurface: '#14284A',
-		onPrimary: '#06142B',
-		danger: '#FF8A85',
-		dangerSurface: '#40171A',
-		warning: '#FFC766',
-		warningSurface: '#3A2A08',
-		success: '#5FD38D',
-		successSurface: '#0F301D',
-		scrim: 'rgba(0, 0, 0, 0.7)',
-		onTeam: '#FFFFFF',
-	},
-}
+export { palettes }
 
 export const shadows = {
 	light: { boxShadow: '0 2px 8px rgba(14, 17, 22, 0.28)' },

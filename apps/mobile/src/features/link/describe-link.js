@@ -13,6 +13,7 @@ const LOOKS = {
 	connecting: look('Looking for a node', Wifi, 'neutral', 'Details'),
 	connected: look('Connected', CircleCheck, 'success'),
 	lost: look(TEXTS.disconnected, WifiOff, 'warning', 'Details'),
+	not_found: look('No node found yet', WifiOff, 'warning', 'Details'),
 	wrong_passphrase: look(TEXTS.wrongPassphrase, KeyRound, 'danger', 'Retype'),
 	no_passphrase: look('Team passphrase needed', KeyRound, 'warning', 'Enter'),
 	no_team: look('This mesh has no team yet', Users, 'warning', 'Set up'),

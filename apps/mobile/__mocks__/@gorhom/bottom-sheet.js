@@ -1,0 +1,4 @@
+module.exports = {
+	__esModule: true,
+	...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}

@@ -1,0 +1,2 @@
+// The library mirrors node:crypto.
+export { default } from 'node:crypto'

@@ -1,0 +1,3 @@
+module.exports = jest.requireActual(
+	'react-native-safe-area-context/jest/mock',
+).default

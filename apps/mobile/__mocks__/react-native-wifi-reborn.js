@@ -1,0 +1,1 @@
+export default { forceWifiUsageWithOptions: jest.fn(async () => null) }

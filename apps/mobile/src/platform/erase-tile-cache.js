@@ -1,0 +1,2 @@
+/** iOS keeps tiles in the cache folder, with everything else. */
+export async function eraseTileCache() {}
