@@ -1,0 +1,60 @@
+import { MAX_RATE } from './pacer.js'
+
+const SAMPLES = 3
+/** In probe intervals, so that a dense mesh measures each link less often. */
+const SETTLED_GAP = 60
+
+/**
+ * A link's capacity. With no traffic to go by, it comes from two datagrams sent back to
+ * back: the second arrives as much later as it took to carry.
+ */
+export class CapacityGauge {
+	#samples = []
+	#measuredAt
+	#attempts = 0
+	#pair = null
+
+	constructor(now) {
+		this.#measuredAt = now
+	}
+
+	/** Bytes of air per millisecond, or null until measured. */
+	get rate() {
+		const sorted = this.#samples.toSorted((a, b) => a - b)
+		return sorted[(sorted.length - 1) >> 1] ?? null
+	}
+
+	isDue(now, { intervalMs, neighbours }) {
+		const early = this.#samples.length * 2 * neighbours + this.#attempts / 4
+		const gap = this.#samples.length < SAMPLES ? early : SETTLED_GAP
+		return now - this.#measuredAt >= gap * intervalMs
+	}
+
+	start(firstNumber, now) {
+		this.#pair = { firstNumber }
+		this.#measuredAt = now
+		this.#attempts++
+	}
+
+	/** True when this arrival completed a measurement. */
+	onArrival({ number, airBytes }, arrivedAt) {
+		const pair = this.#pair
+		if (number === pair?.firstNumber) pair.arrivedAt = arrivedAt
+		if (pair?.arrivedAt === undefined || number !== pair.firstNumber + 1) {
+			return false
+		}
+		this.#attempts = 0
+		this.#add(Math.min(MAX_RATE, airBytes / (arrivedAt - pair.arrivedAt)))
+		return true
+	}
+
+	/** Real traffic shows the limit when it queues, and otherwise only a lower bound. */
+	onTraffic(rate, { isLimit }, now) {
+		if (isLimit || rate > this.rate) this.#add(rate)
+		this.#measuredAt = now
+	}
+
+	#add(rate) {
+		if (rate > 0) this.#samples = [...this.#samples, rate].slice(-SAMPLES)
+	}
+}
