@@ -1,0 +1,2 @@
+/** A phone has no space bar to hold. */
+export function useSpaceBar() {}

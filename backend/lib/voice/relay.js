@@ -1,0 +1,159 @@
+import { BLOCK_MS } from '../../../src/voice/limits.js'
+import { FrameStore } from './frame-store.js'
+import { Hop } from './hop.js'
+import { MAX_ASKED, encodeAsk, encodeFrames } from './packets.js'
+import {
+	DIRECT_PATH,
+	askEveryMs,
+	extendPath,
+	repairWindowMs,
+} from './repair-policy.js'
+
+const SEND_OPTIONS = { lane: 'voice', reliable: false }
+/** No later packet will show that the last one was lost, so it is sent again. */
+const END_REPEAT_MS = BLOCK_MS / 2
+const END_MAY_BE_MISSED = 0.002
+const MAX_END_REPEATS = 10
+
+/**
+ * Carries one transmission through this node. Each hop mends its own losses, so
+ * they do not add up, and a frame is passed on at once, in whatever order it comes.
+ */
+export class Relay {
+	frames = new FrameStore()
+
+	#claim
+	#mesh
+	#clock
+	#hops = new Map()
+	#path = DIRECT_PATH
+	#upstream
+	#upstreamLacks = []
+	#askedAt = new Map()
+	#cancelAsk
+
+	constructor({ claim, mesh, clock }) {
+		this.#claim = claim
+		this.#mesh = mesh
+		this.#clock = clock
+	}
+
+	/** How long after it was made a frame is due at this node's phones. */
+	get windowMs() {
+		return repairWindowMs(this.#path)
+	}
+
+	/** The links on which this node passes the transmission on. */
+	get links() {
+		return this.#mesh
+			.relayTargets(this.#claim.origin, this.#upstream)
+			.map((id) => this.#mesh.neighbour(id))
+			.filter(Boolean)
+	}
+
+	/** Adds a frame made on this node. */
+	originate(body) {
+		const index = this.frames.newest + 1
+		this.frames.add({ index, body, madeAt: this.#clock.monotonic() })
+		this.#forward([index])
+	}
+
+	/** Returns whether the packet held anything new. */
+	receive({ path, lacking, frames }, link) {
+		const now = this.#clock.monotonic()
+		const fresh = frames
+			.filter(({ index, body, ageMs }) =>
+				this.frames.add({ index, body, madeAt: now - ageMs }),
+			)
+			.map(({ index }) => index)
+		if (fresh.length === 0 && link.id !== this.#upstream) return false
+
+		// The window never narrows within a transmission, since listeners would hear it move.
+		const { isLossy, delayMs } = extendPath(path, link)
+		this.#path = {
+			isLossy: isLossy || this.#path.isLossy,
+			delayMs: this.#upstream ? this.#path.delayMs : delayMs,
+		}
+		this.#upstream = link.id
+		this.#upstreamLacks = lacking
+		if (fresh.length > 0) this.#forward(fresh)
+		this.#ask()
+		return fresh.length > 0
+	}
+
+	answer(asked, link) {
+		this.#hopTo(link).repeat(asked, link)
+	}
+
+	/** The path is worse than its probes said. */
+	widenWindow() {
+		this.#path = { ...this.#path, isLossy: true }
+	}
+
+	#forward(fresh) {
+		for (const link of this.links) {
+			this.#hopTo(link).forward(fresh, link)
+			if (fresh.includes(this.frames.endIndex)) this.#repeatEnd(link)
+		}
+	}
+
+	#repeatEnd(link) {
+		const needed = Math.log(END_MAY_BE_MISSED) / Math.log(link.lossOut)
+		const repeats = Math.min(MAX_END_REPEATS, Math.max(2, Math.abs(needed)))
+		for (let repeat = 1; repeat <= repeats; repeat++) {
+			this.#clock.after(repeat * END_REPEAT_MS, () =>
+				this.#hopTo(link).forward([this.frames.endIndex], link),
+			)
+		}
+	}
+
+	/** Nodes further on may have longer to wait than this one, so the widest window counts. */
+	#missing() {
+		const widestMs = repairWindowMs({ ...this.#path, isLossy: true })
+		const missing = this.frames.missing(this.#clock.monotonic() - widestMs)
+		return missing.slice(0, MAX_ASKED)
+	}
+
+	#ask() {
+		this.#cancelAsk?.()
+		const link = this.#mesh.neighbour(this.#upstream)
+		const asked = this.#missing().filter(
+			(index) => !this.#upstreamLacks.includes(index),
+		)
+		if (!link || asked.length === 0) return
+
+		const now = this.#clock.monotonic()
+		const dueAt = (index) =>
+			(this.#askedAt.get(index) ?? -Infinity) + askEveryMs(link)
+		if (asked.some((index) => dueAt(index) <= now + 1)) {
+			this.#askedAt = new Map(asked.map((index) => [index, now]))
+			this.#sendTo(link.id, encodeAsk({ claim: this.#claim, asked }))
+		}
+		const waitMs = Math.min(...asked.map(dueAt)) - now
+		this.#cancelAsk = this.#clock.after(waitMs, () => this.#ask())
+	}
+
+	#hopTo({ id }) {
+		if (!this.#hops.has(id)) {
+			const send = (frames) => this.#sendTo(id, this.#pack(frames))
+			const hop = new Hop({ clock: this.#clock, frames: this.frames, send })
+			this.#hops.set(id, hop)
+		}
+		return this.#hops.get(id)
+	}
+
+	#pack(frames) {
+		const now = this.#clock.monotonic()
+		return encodeFrames({
+			claim: this.#claim,
+			path: this.#path,
+			lacking: this.#missing(),
+			frames: frames.map((frame) => ({ ...frame, ageMs: now - frame.madeAt })),
+		})
+	}
+
+	#sendTo(id, bytes) {
+		this.#mesh.sendToNeighbour(id, 'voice', bytes, SEND_OPTIONS)
+		return bytes.length
+	}
+}

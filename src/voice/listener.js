@@ -1,0 +1,99 @@
+import { JitterBuffer } from './jitter-buffer.js'
+import { FLOOR_EXPIRY_MS } from './limits.js'
+import { levelOf, toSamples } from './pcm.js'
+
+/** Stands in until the packet that names the talker gets through. */
+export const UNNAMED_TALKER = Object.freeze({
+	deviceId: null,
+	callsign: 'Teammate',
+})
+
+/** The receiving half of push-to-talk: plays what the node sends, and knows who is being heard. */
+export class Listener {
+	#clock
+	#buffer
+	#onChange
+	#onLevel
+	#onHeard
+	/** The transmission that is arriving. It is heard a moment later. */
+	#arriving
+	#audible
+	#cancelExpiry
+
+	constructor({ clock, play, onChange, onLevel, onHeard }) {
+		this.#clock = clock
+		this.#buffer = new JitterBuffer({ clock, play })
+		this.#onChange = onChange
+		this.#onLevel = onLevel
+		this.#onHeard = onHeard
+	}
+
+	/** Who has the floor, as far as this phone knows. */
+	get floorHolder() {
+		return this.#arriving?.isStalled ? undefined : this.#arriving?.talker
+	}
+
+	/** Whose voice is coming out of the speaker, and since when. */
+	get audible() {
+		return this.#audible
+	}
+
+	start(talker) {
+		this.#arriving ??= {}
+		this.#arriving.talker = talker ?? UNNAMED_TALKER
+		this.#keepAlive()
+	}
+
+	push({ index, waitMs, pcm }) {
+		const talk = this.#arriving
+		if (!talk) return
+		this.#keepAlive()
+		const samples = toSamples(pcm)
+		const inMs = this.#buffer.push({ index, samples, waitMs })
+		if (inMs === undefined) return
+		const now = this.#clock.monotonic()
+		talk.playsFrom ??= now + inMs
+		talk.playsUntil = now + this.#buffer.queuedMs
+		this.#clock.after(inMs, () => {
+			if (talk.isOver) return
+			if (talk.startedAt === undefined) this.#becomeAudible(talk)
+			this.#onLevel(levelOf(samples))
+		})
+	}
+
+	end() {
+		const talk = this.#arriving
+		if (!talk) return
+		this.#arriving = undefined
+		this.#cancelExpiry()
+		this.#buffer.end()
+		this.#clock.after(this.#buffer.queuedMs, () => this.#finish(talk))
+	}
+
+	/** Wi-Fi can die 10 s before the link says so, and the channel must not look busy all that time. */
+	#keepAlive() {
+		const talk = this.#arriving
+		talk.isStalled = false
+		this.#cancelExpiry?.()
+		this.#cancelExpiry = this.#clock.after(FLOOR_EXPIRY_MS, () => {
+			talk.isStalled = true
+			this.#onLevel(0)
+		})
+	}
+
+	#becomeAudible(talk) {
+		if (this.#audible) this.#finish(this.#audible)
+		talk.startedAt = this.#clock.now()
+		this.#audible = talk
+		this.#onChange()
+	}
+
+	#finish(talk) {
+		talk.isOver = true
+		if (talk !== this.#audible) return
+		this.#audible = undefined
+		this.#onLevel(0)
+		this.#onHeard(talk)
+		this.#onChange()
+	}
+}
