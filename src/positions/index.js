@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 import { OwnPosition } from './own-position.js'
+import { openPreferences } from './preferences.js'
 import { STILL_INTERVAL_MS } from './rules.js'
 import { followTeam } from './team-feed.js'
 import { identify, listTeammates } from './teammates.js'
@@ -51,6 +52,7 @@ export async function createPositions(context) {
 	return {
 		store,
 		book,
+		preferences: await openPreferences(context),
 		ownTrack: own.track,
 		reportFix(fix) {
 			const taken = own.takeFix(fix)

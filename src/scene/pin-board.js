@@ -1,0 +1,109 @@
+import { createStore } from 'zustand/vanilla'
+import { overlap } from './box-index.js'
+import { layOutLabels } from './labels.js'
+import { projectorFor } from './viewport.js'
+
+/** Half of a 48-pixel target. */
+const TOUCH_RADIUS = 24
+const LABEL_TOUCH_PADDING = 6
+
+/**
+ * All that stands upright on the map: dots, markers and labels. What they look
+ * like is in `store`, and changes seldom. Where they are goes straight to
+ * whoever watches each one, frame by frame, with no render in between.
+ */
+export class PinBoard {
+	store = createStore(() => ({ pins: [] }))
+	/** By pin id: `{ pin, signature, place }`, where `place()` is where it is drawn now. */
+	#entries = new Map()
+	#layout = new Map()
+	#watchers = new Map()
+
+	/** `items` are `{ pin, point, place?, line?, radius, huddles?, insists? }`. */
+	arrange(items, view) {
+		const project = projectorFor(view)
+		const ranked = items
+			.map((item) => Object.assign(project(item.point), item))
+			.sort((a, b) => a.pin.rank - b.pin.rank)
+		this.#layout = layOutLabels(ranked, view, this.#layout)
+
+		const before = this.#entries
+		let hasChanged = items.length !== before.size
+		this.#entries = new Map()
+		for (const { pin, point, place } of items) {
+			const next = { ...pin, label: this.#layout.get(pin.id)?.label ?? null }
+			const signature = JSON.stringify(next)
+			const held = before.get(pin.id)
+			const isSame = held?.signature === signature
+			hasChanged ||= !isSame
+			this.#entries.set(pin.id, {
+				pin: isSame ? held.pin : next,
+				signature,
+				place: place ?? (() => point),
+			})
+			if (!place && held && held.place() !== point) this.move(pin.id, point)
+		}
+		if (hasChanged) {
+			this.store.setState({
+				pins: [...this.#entries.values()].map(({ pin }) => pin),
+			})
+		}
+	}
+
+	placeOf(id) {
+		return this.#entries.get(id)?.place()
+	}
+
+	/** Calls `draw(point)` now, and whenever the pin moves. */
+	watch(id, draw) {
+		this.#watchers.set(id, draw)
+		const point = this.placeOf(id)
+		if (point) draw(point)
+		return () => {
+			if (this.#watchers.get(id) === draw) this.#watchers.delete(id)
+		}
+	}
+
+	move(id, point) {
+		this.#watchers.get(id)?.(point)
+	}
+
+	/** For a renderer that places pins in screen pixels, once the view has moved. */
+	redrawAll() {
+		for (const [id, { place }] of this.#entries) this.move(id, place())
+	}
+
+	/** The pins that a tap means: the nearest, with the rest of its huddle, or the one whose label was hit. */
+	pinsAt(point, view, { labels = true } = {}) {
+		const project = projectorFor(view)
+		const tap = project(point)
+		const finger = {
+			x: tap.x - LABEL_TOUCH_PADDING,
+			y: tap.y - LABEL_TOUCH_PADDING,
+			width: 2 * LABEL_TOUCH_PADDING,
+			height: 2 * LABEL_TOUCH_PADDING,
+		}
+		let best = { pixels: TOUCH_RADIUS }
+		for (const { pin, place } of this.#entries.values()) {
+			if (pin.inert) continue
+			const { x, y } = project(place())
+			const onLabel =
+				labels &&
+				pin.label &&
+				overlap(finger, {
+					...pin.label,
+					x: x + pin.label.x,
+					y: y + pin.label.y,
+				})
+			const pixels = Math.min(
+				Math.hypot(x - tap.x, y - tap.y),
+				onLabel ? TOUCH_RADIUS / 2 : Infinity,
+			)
+			if (pixels < best.pixels) best = { pixels, id: pin.id }
+		}
+		if (!best.id) return []
+		const others =
+			this.#layout.get(best.id)?.memberIds.filter((id) => id !== best.id) ?? []
+		return [best.id, ...others].map((id) => this.#entries.get(id).pin)
+	}
+}
