@@ -6,22 +6,22 @@ import {
 	MAX_SEALED_PHOTO_BYTES,
 	PHOTO_KEY_BYTES,
 } from '../photos/sealed-photo.js'
+import { bytesOf, bytesUpTo, count, textUpTo } from '../protocol/wire-fields.js'
 import { MAX_MESSAGE_CODE_UNITS } from './fields.js'
 
 const MAX_NAME_CODE_UNITS = 192
 
 const whole = (min, max) =>
 	v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max))
-const bytes = (rule) => v.pipe(v.instance(Uint8Array), rule)
 
 const photoPart = v.pipe(
 	v.tuple([
-		bytes(v.length(32)),
+		bytesOf(32),
 		whole(1, MAX_SEALED_PHOTO_BYTES),
-		bytes(v.length(PHOTO_KEY_BYTES)),
+		bytesOf(PHOTO_KEY_BYTES),
 		whole(1, 0xffff),
 		whole(1, 0xffff),
-		v.nullable(bytes(v.maxLength(MAX_PREVIEW_BYTES))),
+		v.nullable(bytesUpTo(MAX_PREVIEW_BYTES)),
 	]),
 	// The bytes are copied: a view would keep the whole batch that they came in alive.
 	v.transform(([blobId, size, key, width, height, preview]) => ({
@@ -37,10 +37,10 @@ const photoPart = v.pipe(
 /** The opened body of a `msg` or `lora_text`. Later releases may add items and extras. */
 export const messageBody = v.pipe(
 	v.tuple([
-		v.nullable(whole(0, Number.MAX_SAFE_INTEGER)),
-		v.pipe(v.string(), v.maxLength(MAX_NAME_CODE_UNITS)),
+		v.nullable(count),
+		textUpTo(MAX_NAME_CODE_UNITS),
 		whole(0, 0xffffff),
-		v.pipe(v.string(), v.maxLength(MAX_MESSAGE_CODE_UNITS)),
+		textUpTo(MAX_MESSAGE_CODE_UNITS),
 		v.optional(
 			v.object({
 				handheld: v.optional(v.boolean(), false),

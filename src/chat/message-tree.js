@@ -8,11 +8,17 @@ const PAGE_WEIGHT = 16_000
 /** Room is left after a split, or each late message would split its page again. */
 const SPLIT_WEIGHT = 12_000
 const ENTRY_WEIGHT = 160
+const DEVICE_ID_WEIGHT = 17
 
 const pageKey = (page) => `chat/page/${page}`
 const readRoot = async (tx) => (await tx.get(ROOT_KEY)) ?? EMPTY_ROOT
-const weightOf = ({ text, photo }) =>
-	ENTRY_WEIGHT + (text?.length ?? 0) + (photo?.preview?.length ?? 0)
+/** A page that the disk damaged reads as empty, so it costs its own messages and no others. */
+const readPage = async (tx, page) => (await tx.get(pageKey(page))) ?? []
+const weightOf = ({ text = '', photo, deliveredTo = [] }) =>
+	ENTRY_WEIGHT +
+	text.length +
+	(photo?.preview?.length ?? 0) +
+	deliveredTo.length * DEVICE_ID_WEIGHT
 
 export const byId = (a, b) => (a.id < b.id ? -1 : a.id > b.id ? 1 : 0)
 
@@ -27,7 +33,7 @@ export function mergeById(entries, changes) {
 export async function getRecord(tx, id) {
 	let { height, entries } = await readRoot(tx)
 	for (; height > 0 && entries.length; height--) {
-		entries = await tx.get(pageKey(entries[indexFor(entries, id)].page))
+		entries = await readPage(tx, entries[indexFor(entries, id)].page)
 	}
 	const record = entries[indexFor(entries, id)]
 	return record?.id === id ? record : undefined
@@ -52,7 +58,7 @@ export async function walkRecords(tx, { from, backward, unreadOnly }, visit) {
 			if (!entry) return true
 			if (unreadOnly && !entry.unread) continue
 			if (height > 0) {
-				const page = await tx.get(pageKey(entry.page))
+				const page = await readPage(tx, entry.page)
 				if (!(await walk(page, height - 1))) return false
 			} else if (!from || (backward ? entry.id <= from : entry.id >= from)) {
 				if (visit(entry) === false) return false
@@ -79,12 +85,13 @@ export async function putRecords(tx, records) {
 	/** Returns `entries` itself when nothing in it changed, which spares rewriting it. */
 	async function put(entries, level, changes) {
 		if (level === 0) return mergeById(entries, changes)
-		if (!entries.length) return save(mergeById([], changes), 0)
+		if (!entries.length)
+			return save(await put([], level - 1, changes), level - 1)
 		let result = entries
 		// Backward, so that a split does not move the entries still to come.
 		for (const [index, share] of shareOut(entries, changes).reverse()) {
 			const { page } = entries[index]
-			const before = await tx.get(pageKey(page))
+			const before = await readPage(tx, page)
 			const after = await put(before, level - 1, share)
 			if (after === before) continue
 			const summaries = save(after, level - 1, page)

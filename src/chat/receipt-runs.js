@@ -1,5 +1,6 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js'
 import * as v from 'valibot'
+import { bytesOf } from '../protocol/wire-fields.js'
 import { sequenceOf, streamOf } from './message-ids.js'
 
 // A run `[firstId, lastId]` stands for every message of one stream from the first to the last,
@@ -8,7 +9,7 @@ import { sequenceOf, streamOf } from './message-ids.js'
 /** 19 KB at most, well inside an envelope. */
 export const MAX_RUNS_PER_RECEIPT = 500
 
-const id = v.pipe(v.instance(Uint8Array), v.length(16), v.transform(bytesToHex))
+const id = v.pipe(bytesOf(16), v.transform(bytesToHex))
 
 /** The opened body of a `delivered` envelope, as runs. */
 export const receiptBody = v.pipe(

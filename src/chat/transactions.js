@@ -9,6 +9,7 @@ export class Transactions {
 	#data
 	#cache = new Map()
 	#last = Promise.resolve()
+	#closed = false
 
 	constructor(data) {
 		this.#data = data
@@ -24,6 +25,11 @@ export class Transactions {
 		return result
 	}
 
+	/** Waits for the work so far. Later work stores nothing, and so announces nothing. */
+	close() {
+		return this.run(() => (this.#closed = true))
+	}
+
 	async #commit(work) {
 		const changed = new Map()
 		const writes = []
@@ -34,6 +40,7 @@ export class Transactions {
 			alongside: (write) => writes.push(write),
 			afterwards: (effect) => effects.push(effect),
 		})
+		if (this.#closed) return result
 		await Promise.all([
 			...writes.map((write) => write()),
 			...[...changed].map(([key, value]) => this.#data.set(key, value)),

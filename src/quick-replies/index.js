@@ -89,12 +89,12 @@ export async function createQuickReplies({
 		restoreDefaults: () => save(defaults()),
 
 		/** Resolves with the message's id, or undefined for the second tap of a double tap. */
-		async send(id) {
+		async send(id, options) {
 			const { text } = find(id)
 			const at = clock.monotonic()
 			if (lastTap?.id === id && at - lastTap.at < REPEAT_GUARD_MS) return
 			lastTap = { id, at }
-			return features.chat.send(text)
+			return features.chat.send(text, options)
 		},
 	}
 }
