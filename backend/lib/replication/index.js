@@ -1,3 +1,102 @@
-export async function createReplication() {
-	return {}
+import { NODE_FULL } from '../store/retention.js'
+import { Channel } from './channel.js'
+import { Comparer } from './comparer.js'
+import { Feeder } from './feeder.js'
+import { Fetcher } from './fetcher.js'
+import { readHoldings } from './messages.js'
+import { Pusher } from './pusher.js'
+import { watchGaps } from './watch-gaps.js'
+
+/** Keeps every node's history the same: a push for what is new, and repair for what was missed. */
+export async function createReplication(context) {
+	const { mesh, team, clock, crypto } = context
+	const { history } = context.envelopes
+	const { segments, log, blobs } = history
+
+	const channel = new Channel({ mesh, team, crypto })
+	const fetcher = new Fetcher({ channel, mesh, clock, history })
+	const comparer = new Comparer({
+		channel,
+		mesh,
+		clock,
+		crypto,
+		segments,
+		onHoldings: (neighbour, holdings) => fetcher.consider(neighbour, holdings),
+	})
+	const pusher = new Pusher({ channel, mesh })
+	const noteGap = watchGaps({ clock, history, fetcher, comparer })
+	const feeders = new Map()
+
+	function announce(segment, except) {
+		for (const { id } of mesh.neighbours()) {
+			if (id === except || fetcher.isHeldBy(id, segment)) continue
+			comparer.announce(segment.id, id)
+		}
+	}
+
+	/** Wraps a handler that stores. The store has already logged why it refuses. */
+	const unlessFull = (handler) => (neighbour, message) => {
+		try {
+			handler(neighbour, message)
+		} catch (error) {
+			if (error.code !== NODE_FULL) throw error
+			fetcher.rest()
+		}
+	}
+
+	function receivePush(neighbour, message) {
+		const { entries } = message
+		if (log.has(entries)) return
+		// The next hop need not wait for this node's disk.
+		const skipped = pusher.relay(neighbour, message)
+		const { after } = log.receive({ ...entries, age: 0 })
+		for (const id of skipped) comparer.announce(after.id, id)
+		if (after.top > after.length) noteGap(after.id, neighbour)
+	}
+
+	function receivePage(neighbour, { entries, age }) {
+		const { before, after } = log.receive({ ...entries, age })
+		if (after.length > before.length) announce(after, neighbour)
+		fetcher.progress(neighbour, after)
+	}
+
+	function receiveChunk(neighbour, chunk) {
+		const { before, after } = blobs.receive(chunk)
+		if (after.length < before.length) return fetcher.correct(neighbour, [after])
+		const isWhole = !blobs.isArriving(after)
+		if (after.length > before.length) {
+			if (before.length === 0 || isWhole) announce(after, neighbour)
+			for (const feeder of feeders.values()) feeder.feed()
+		}
+		fetcher.progress(neighbour, after, isWhole)
+	}
+
+	log.on('written', (entries) => {
+		for (const id of pusher.push(entries))
+			comparer.announce(entries.segment, id)
+	})
+	blobs.on('written', (segment) => announce(segment))
+	channel.on('push', unlessFull(receivePush))
+	channel.on('page', unlessFull(receivePage))
+	channel.on('chunk', unlessFull(receiveChunk))
+	channel.on('lack', (neighbour, message) => {
+		fetcher.correct(neighbour, readHoldings(message))
+	})
+	channel.on('want', (neighbour, { segments: wanted }) => {
+		if (!feeders.has(neighbour)) {
+			feeders.set(neighbour, new Feeder({ neighbour, channel, history }))
+		}
+		feeders.get(neighbour).request(wanted)
+	})
+	team.on('change', () => {
+		for (const feeder of feeders.values()) feeder.stop()
+		fetcher.reset()
+		comparer.reset()
+	})
+
+	return {
+		close() {
+			for (const feeder of feeders.values()) feeder.stop()
+		},
+	}
 }

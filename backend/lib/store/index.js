@@ -1,69 +1,51 @@
 import { EventEmitter } from 'eventemitter3'
-import { readEnvelopeHeader } from '../../../src/protocol/envelope.js'
+import { History } from './history.js'
 
-/** Sealed envelopes in the order that they reached this node. Emits 'added'. */
+/** Sealed envelopes in the order that they reached this node. Emits 'added' (rows, source). */
 class EnvelopeStore extends EventEmitter {
-	#insertAll
-	#has
-	#after
-	#head
-
-	constructor({ db, team }) {
+	constructor(context) {
 		super()
-		db.exec(`CREATE TABLE IF NOT EXISTS envelopes (
-			seq INTEGER PRIMARY KEY AUTOINCREMENT,
-			key TEXT NOT NULL UNIQUE,
-			bytes BLOB NOT NULL
-		)`)
-		const insert = db.prepare(
-			'INSERT INTO envelopes (key, bytes) VALUES (?, ?)',
-		)
-		this.#has = db.prepare('SELECT 1 FROM envelopes WHERE key = ?')
-		this.#after = db.prepare(
-			'SELECT seq, bytes FROM envelopes WHERE seq > ? ORDER BY seq',
-		)
-		this.#head = db
-			.prepare("SELECT seq FROM sqlite_sequence WHERE name = 'envelopes'")
-			.pluck()
-		this.#insertAll = db.transaction((list) =>
-			list.flatMap((bytes) => {
-				const header = readEnvelopeHeader(bytes)
-				if (!header || this.has(header.key)) return []
-				const seq = insert.run(header.key, bytes).lastInsertRowid
-				return { ...header, seq, bytes }
-			}),
-		)
-		team.on('erase', () => db.exec('DELETE FROM envelopes'))
+		this.history = new History(context)
+		this.history.log.on('added', (rows, source) => {
+			const known = rows.filter(({ kind }) => kind)
+			if (known.length) this.emit('added', known, source)
+		})
 	}
 
-	/** On disk when it returns. Throws if they could not be stored. */
+	/** On disk when it returns, and on its way to other nodes. Throws if they could not be stored. */
 	add(list, source) {
-		const rows = this.#insertAll(list)
-		if (rows.length) this.emit('added', rows, source)
-		return rows
+		const { table, log } = this.history
+		const fresh = new Map()
+		for (const envelope of list.map((bytes) => table.parse(bytes))) {
+			const { kind, key } = envelope
+			if (kind && !this.has(key)) fresh.set(key, envelope)
+		}
+		return fresh.size ? log.append([...fresh.values()], source) : []
 	}
 
+	/** Also true for one that retention has dropped, so that it is not taken in again. */
 	has(key) {
-		return Boolean(this.#has.get(key))
+		return this.history.table.knows(key)
 	}
 
 	/** The highest seq ever given out. */
 	get head() {
-		return this.#head.get() ?? 0
+		return this.history.table.head
 	}
 
 	/** The rows that follow `seq`, until they reach `maxBytes`. Empty at the end. */
 	after(seq, maxBytes) {
-		const rows = []
-		let size = 0
-		for (const row of this.#after.iterate(seq)) {
-			rows.push(row)
-			if ((size += row.bytes.length) >= maxBytes) break
-		}
-		return rows
+		return this.history.table.after(seq, maxBytes)
 	}
 
-	markReceived() {}
+	/** A phone has stored everything up to `seq`, so the disk cap may evict it. */
+	markReceived(deviceId, seq) {
+		this.history.readers.note(deviceId, seq)
+	}
+
+	close() {
+		this.history.save()
+	}
 }
 
 export const createStore = (context) => new EnvelopeStore(context)
