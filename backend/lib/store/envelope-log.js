@@ -135,7 +135,7 @@ export class EnvelopeLog extends EventEmitter {
 
 	/** With their `position`, `seq` and header. */
 	envelopesFrom({ id, length }, from) {
-		return this.#sql.range.all(id, from, length).map(this.#withHeader)
+		return this.#sql.range.all(id, from, length).map(this.#table.withHeader)
 	}
 
 	/** Moves what is stranded behind a segment's gap into this node's own segments. */
@@ -145,7 +145,7 @@ export class EnvelopeLog extends EventEmitter {
 			const rows = this.#sql.stranded.all(id, segment.length)
 			this.#sql.remove.all(id, segment.length, segment.top)
 			this.#segments.update(segment, { top: segment.length })
-			return rows.map(this.#withHeader)
+			return rows.map(this.#table.withHeader)
 		})
 	}
 
@@ -169,8 +169,6 @@ export class EnvelopeLog extends EventEmitter {
 		this.#sql.erase.run()
 		this.#open = {}
 	}
-
-	#withHeader = (row) => ({ ...row, ...this.#table.parse(row.bytes) })
 
 	#writeOwn(size, findRows) {
 		const { open, runs } = this.#write(size, () => this.#place(findRows()))

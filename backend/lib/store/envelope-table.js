@@ -4,9 +4,11 @@ import { readEnvelopeHeader } from '../../../src/protocol/envelope.js'
 const SCHEMA = `
 	CREATE TABLE IF NOT EXISTS envelopes (
 		seq INTEGER PRIMARY KEY AUTOINCREMENT,
-		key TEXT NOT NULL UNIQUE,
+		key BLOB NOT NULL UNIQUE,
+		kind TEXT,
 		bytes BLOB NOT NULL
 	);
+	CREATE INDEX IF NOT EXISTS envelopes_by_kind ON envelopes (kind, key);
 	-- Phones offer what a node lacks. Without this, what the cap evicts would come straight back.
 	CREATE TABLE IF NOT EXISTS dropped_envelopes (
 		key_hash INTEGER PRIMARY KEY,
@@ -38,13 +40,23 @@ export class EnvelopeTable {
 		this.#runningTime = runningTime
 		const column = (sql) => db.prepare(sql).pluck()
 		this.#sql = {
-			insert: db.prepare('INSERT INTO envelopes (key, bytes) VALUES (?, ?)'),
-			seqOf: column('SELECT seq FROM envelopes WHERE key = ?'),
+			insert: db.prepare(
+				'INSERT INTO envelopes (key, kind, bytes) VALUES (unhex(?), ?, ?)',
+			),
+			seqOf: column('SELECT seq FROM envelopes WHERE key = unhex(?)'),
+			ofKind: db.prepare(
+				'SELECT seq, bytes FROM envelopes WHERE kind = ? ORDER BY +seq',
+			),
+			greatest: column(
+				'SELECT bytes FROM envelopes WHERE kind = ? ORDER BY key DESC LIMIT 1',
+			),
 			after: db.prepare(
 				'SELECT seq, bytes FROM envelopes WHERE seq > ? ORDER BY seq',
 			),
 			head: column("SELECT seq FROM sqlite_sequence WHERE name = 'envelopes'"),
-			delete: column('DELETE FROM envelopes WHERE seq = ? RETURNING key'),
+			delete: column(
+				'DELETE FROM envelopes WHERE seq = ? RETURNING lower(hex(key))',
+			),
 			noteDropped: db.prepare('REPLACE INTO dropped_envelopes VALUES (?, ?)'),
 			wasDropped: column('SELECT 1 FROM dropped_envelopes WHERE key_hash = ?'),
 			forgetDropped: db.prepare(
@@ -76,9 +88,19 @@ export class EnvelopeTable {
 	after = (seq, enoughBytes) =>
 		takeBytes(this.#sql.after.iterate(seq), enoughBytes)
 
+	withHeader = (row) => ({ ...row, ...this.parse(row.bytes) })
+
+	ofKind = (kind) => this.#sql.ofKind.all(kind).map(this.withHeader)
+
+	greatestId(kind) {
+		const bytes = this.#sql.greatest.get(kind)
+		return bytes && this.parse(bytes).id
+	}
+
 	insert(envelope) {
 		const { lastInsertRowid } = this.#sql.insert.run(
 			envelope.key,
+			envelope.kind ?? null,
 			envelope.bytes,
 		)
 		return { ...envelope, seq: lastInsertRowid }

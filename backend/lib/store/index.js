@@ -38,6 +38,17 @@ class EnvelopeStore extends EventEmitter {
 		return this.history.table.after(seq, maxBytes)
 	}
 
+	/** Rows as in 'added', oldest first. All are read at once, so this is for the rare kinds. */
+	ofKind(kind) {
+		return this.history.table.ofKind(kind)
+	}
+
+	/** The greatest id among envelopes of these kinds, which for messages is the newest. */
+	newestId(kinds) {
+		const ids = kinds.map((kind) => this.history.table.greatestId(kind))
+		return ids.filter(Boolean).sort().at(-1)
+	}
+
 	/** A phone has stored everything up to `seq`, so the disk cap may evict it. */
 	markReceived(deviceId, seq) {
 		this.history.readers.note(deviceId, seq)
