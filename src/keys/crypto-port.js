@@ -34,10 +34,10 @@ export function createCryptoPort(library) {
 		},
 
 		open(key, nonce, sealed, associatedData) {
-			// Left to its default, GCM would accept a shortened tag.
-			const decipher = library.createDecipheriv(CIPHER, key, nonce, {
-				authTagLength: TAG_BYTES,
-			})
+			// GCM would accept a shortened tag, and quick-crypto ignores authTagLength.
+			if (sealed.length < TAG_BYTES)
+				throw new RangeError('The tag is cut short')
+			const decipher = library.createDecipheriv(CIPHER, key, nonce)
 			decipher.setAuthTag(sealed.subarray(-TAG_BYTES))
 			if (associatedData?.length) decipher.setAAD(associatedData)
 			return concatUint8Arrays([

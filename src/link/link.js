@@ -249,7 +249,7 @@ export class Link {
 			...(code === 'incompatible'
 				? { state: 'refused', refusal: code }
 				: { state: 'lost' }),
-			problem: message || null,
+			problem: message || 'The node closed the connection',
 		})
 	}
 
