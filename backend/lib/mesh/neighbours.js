@@ -5,9 +5,9 @@ import { Link } from './link/link.js'
 import { isSealed } from './link/session.js'
 
 /** With two neighbours a dead link is a cut, so it must be noticed within about 2 s. */
-const PROBE_MS = 600
+const PROBE_MS = 700
 /** With more, they share one channel's air and there are other ways round. */
-const CROWDING = 1.9
+const CROWDING = 1.75
 const MAX_PROBE_MS = 7000
 /** The called side probes only when the caller's probes stop. */
 const CALLED_SIDE_SLACK = 1.15

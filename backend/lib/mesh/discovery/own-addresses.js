@@ -9,13 +9,13 @@ export function ownNetworks(host) {
 		.flat()
 		.filter(({ family, internal }) => family === 'IPv4' && !internal)
 		.filter(({ address }) => ALL_INTERFACES.includes(host) || address === host)
-		.map(({ address, netmask }) => {
+		.map(({ address, netmask, cidr }) => {
 			const mask = netmask.split('.')
 			const broadcast = address
 				.split('.')
 				.map((byte, index) => byte | (~mask[index] & 0xff))
 				.join('.')
-			return { address, broadcast }
+			return { address, broadcast, prefix: Number(cidr.split('/')[1]) }
 		})
 }
 

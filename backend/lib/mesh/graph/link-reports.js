@@ -1,10 +1,7 @@
-import { channelNumber } from '../channels.js'
 import { FORGET_AFTER_MS } from './graph.js'
-import { decodeReport, encodeReport, shapeOf } from './report.js'
+import { ReportGossip } from './report-gossip.js'
+import { decodeReport, shapeOf } from './report.js'
 
-const CHANNEL = channelNumber('link_report')
-/** Links often change together, and one report covers them. */
-const GATHER_MS = 25
 /** Both in probe intervals: how often figures are looked at, and sent even if unchanged. */
 const REVIEW_EVERY = 3
 const REFRESH_EVERY = 15
@@ -23,7 +20,7 @@ const hasMoved = (link, old) =>
 	Math.abs(link.loss - old.loss) > 0.15 ||
 	Math.abs(link.throughputKbps - old.throughputKbps) > old.throughputKbps / 2
 
-/** Publishes this node's report, and passes on the others'. */
+/** Writes this node's report, and takes in the others'. */
 export class LinkReports {
 	#clock
 	#nodeId
@@ -31,7 +28,7 @@ export class LinkReports {
 	#graph
 	#describe
 	#version = 0
-	#isGathering = false
+	#gossip
 
 	/** `describe` returns this node's { name, addresses }. */
 	constructor({ clock, nodeId, neighbours, graph, describe }) {
@@ -40,24 +37,11 @@ export class LinkReports {
 		this.#neighbours = neighbours
 		this.#graph = graph
 		this.#describe = describe
-		neighbours.on('up', (id) => {
-			this.publish()
-			this.#brief(id)
-		})
-		neighbours.on('down', () => this.publish())
-		this.publish()
+		this.#gossip = new ReportGossip({ clock, neighbours, graph })
+		neighbours.on('up', () => this.#publish())
+		neighbours.on('down', () => this.#publish())
+		this.#publish()
 		this.#review()
-	}
-
-	/** Takes effect here at once, and reaches the others promptly. */
-	publish() {
-		this.#graph.set(this.#ownReport())
-		if (this.#isGathering) return
-		this.#isGathering = true
-		this.#clock.after(GATHER_MS, () => {
-			this.#isGathering = false
-			this.#send(this.#nodeId, this.#neighbours.ids(), true)
-		})
 	}
 
 	receive(bytes, from) {
@@ -71,15 +55,21 @@ export class LinkReports {
 				report.version === known.version && shapeOf(report) === shapeOf(known)
 			if (isOlder || isSame) return
 			this.#version = report.version
-			return this.publish()
+			this.#publish()
+			return this.#gossip.spread(report.id, { isUrgent: true })
 		}
-		if (known?.version >= report.version) return
-		const isNewShape = this.#graph.set(report, ageMs)
-		// An author sends its report to all of its own neighbours.
-		const told = [from]
-		if (from === report.id) told.push(...report.links.map(({ to }) => to))
-		const targets = this.#neighbours.ids().filter((id) => !told.includes(id))
-		this.#send(report.id, targets, isNewShape)
+		if (known?.version > report.version) return
+		if (known?.version !== report.version) this.#adopt(report, ageMs)
+		this.#gossip.heardFrom(from, report)
+	}
+
+	#adopt(report, ageMs) {
+		const isUrgent = this.#graph.set(report, ageMs)
+		this.#gossip.spread(report.id, { isUrgent })
+	}
+
+	#publish() {
+		this.#adopt(this.#ownReport())
 	}
 
 	#ownReport() {
@@ -103,27 +93,10 @@ export class LinkReports {
 		this.#graph.forgetLongSilent()
 		const old = this.#graph.get(this.#nodeId)
 		const report = this.#ownReport()
-		if (shapeOf(report) !== shapeOf(old)) return this.publish()
-		const isDue = this.#graph.ageOf(this.#nodeId) >= REFRESH_EVERY * intervalMs
-		if (isDue || report.links.some((link, i) => hasMoved(link, old.links[i]))) {
-			this.#graph.set(report)
-			this.#send(this.#nodeId, this.#neighbours.ids(), false)
-		}
-	}
-
-	/** Tells a new neighbour all that it may have missed, its own last report included. */
-	#brief(neighbourId) {
-		for (const { id } of this.#graph.reports()) {
-			if (id !== this.#nodeId) this.#send(id, [neighbourId], true)
-		}
-	}
-
-	#send(id, targets, isUrgent) {
-		const bytes = encodeReport(this.#graph.get(id), this.#graph.ageOf(id))
-		const waitMs = isUrgent ? 0 : 2 * this.#neighbours.probeIntervalMs
-		const message = { channel: CHANNEL, lane: 'normal', reliable: true }
-		for (const target of targets) {
-			this.#neighbours.send(target, { ...message, bytes, waitMs })
-		}
+		const isNews =
+			this.#graph.ageOf(this.#nodeId) >= REFRESH_EVERY * intervalMs ||
+			shapeOf(report) !== shapeOf(old) ||
+			report.links.some((link, index) => hasMoved(link, old.links[index]))
+		if (isNews) this.#adopt(report)
 	}
 }

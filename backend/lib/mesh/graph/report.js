@@ -1,10 +1,10 @@
-import { decode, encode } from '@msgpack/msgpack'
 import * as v from 'valibot'
+import { pack, unpack } from '../../../../src/protocol/codec.js'
+import { count, textUpTo } from '../../../../src/protocol/wire-fields.js'
 
 const MAX_LINKS = 255
 const MAX_ADDRESSES = 8
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
-const text = v.pipe(v.string(), v.maxLength(255))
+const text = textUpTo(255)
 const nodeId = v.pipe(
 	count,
 	v.maxValue(0xffffffff),
@@ -37,7 +37,7 @@ const schema = v.tuple([
 
 /** What a node says of itself and its links. `ageMs` is how long the sender has held it. */
 export const encodeReport = ({ id, version, name, addresses, links }, ageMs) =>
-	encode([
+	pack([
 		parseInt(id, 16),
 		version,
 		name.slice(0, 255),
@@ -54,16 +54,11 @@ export const encodeReport = ({ id, version, name, addresses, links }, ageMs) =>
 
 /** Undefined unless the bytes are a valid report. */
 export function decodeReport(bytes) {
-	try {
-		const [id, version, name, addresses, links, ageSeconds] = v.parse(
-			schema,
-			decode(bytes),
-		)
-		const report = { id, version, name, addresses, links }
-		return { report, ageMs: ageSeconds * 1000 }
-	} catch {
-		return undefined
-	}
+	const { success, output } = v.safeParse(schema, unpack(bytes))
+	if (!success) return undefined
+	const [id, version, name, addresses, links, ageSeconds] = output
+	const report = { id, version, name, addresses, links }
+	return { report, ageMs: ageSeconds * 1000 }
 }
 
 /** Equal for two reports that differ only in their figures. */

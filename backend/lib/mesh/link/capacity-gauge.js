@@ -25,7 +25,9 @@ export class CapacityGauge {
 	}
 
 	isDue(now, { intervalMs, neighbours }) {
-		const early = this.#samples.length * 2 * neighbours + this.#attempts / 4
+		const crowd = Math.max(0, neighbours - 2) / 4
+		const early =
+			this.#samples.length * 2 * neighbours + crowd + this.#attempts / 4
 		const gap = this.#samples.length < SAMPLES ? early : SETTLED_GAP
 		return now - this.#measuredAt >= gap * intervalMs
 	}

@@ -10,8 +10,6 @@ import { expandNumber } from './sequence-window.js'
 
 /** Traffic that needs no ack still asks for one this often, to keep the figures live. */
 const ASK_EVERY_MS = 600
-/** An empty datagram amid bulk shows the delay of the link itself. */
-const BASELINE_EVERY_MS = 2000
 /** Larger datagrams are resent only once an ack shows them lost; a probe asks for that ack. */
 const BLIND_RETRY_BYTES = 500
 /** Under load, positions wait this long for company or for a newer one. */
@@ -37,7 +35,6 @@ export class Link {
 	#liveness
 	/** The newest datagram that asked for an ack, and when to ask again. */
 	#asked = { number: 0, againAt: 0 }
-	#baselineAt = 0
 	#timer = null
 	#isClosed = false
 
@@ -93,22 +90,22 @@ export class Link {
 	flush() {
 		if (this.#isClosed) return
 		const now = this.#clock.monotonic()
+		const { pacer, gauge } = this.#path
 		this.#inFlight.retryOverdue(now)
 		if (this.#isGaugeDue(now)) {
-			this.#path.gauge.start(this.#session.lastSent + 1, now)
+			gauge.start(this.#session.lastSent + 1, now)
 			this.#transmit([], { now, isProbe: true })
 			this.#transmit([], { now, isProbe: true, frames: [PADDING] })
+		}
+		if (pacer.wantsBaseline && now >= pacer.freeAt) {
+			pacer.wantsBaseline = false
+			this.#transmit([], { now, isProbe: true })
 		}
 		for (;;) {
 			const isProbe = now >= this.#probeAt()
 			const isLeaving = isProbe || this.#receiver.owesAck
 			const pieces = this.#scheduler.take(now, isLeaving)
 			if (pieces.length === 0 && !isLeaving) break
-			if (pieces.length > 0 && now - this.#baselineAt > BASELINE_EVERY_MS) {
-				if (this.#scheduler.hasPaced(now)) {
-					this.#transmit([], { now, isProbe: true })
-				}
-			}
 			this.#transmit(pieces, { now, isProbe })
 		}
 		this.#setTimer(now)
@@ -136,7 +133,7 @@ export class Link {
 		if (number === 0 || number > this.#inFlight.largestAcked) return againAt
 		const { intervalMs, neighbours } = this.#host.probing()
 		// A new link is probed faster until its loss is known, where there is air to spare.
-		const isLearning = this.#receiver.lossCertainty < 1 && neighbours <= 2
+		const isLearning = !this.#receiver.isLossKnown && neighbours <= 2
 		const waitMs = isLearning ? PROBE_RETRY_MS : intervalMs
 		return this.#liveness.confirmedAt + waitMs
 	}
@@ -171,7 +168,6 @@ export class Link {
 			this.#asked = { number, againAt: now + waitMs }
 			if (isUrgent && bytes.length <= BLIND_RETRY_BYTES) retryAt = now + waitMs
 		}
-		if (bytes.length <= BLIND_RETRY_BYTES / 2) this.#baselineAt = now
 		this.#inFlight.add({ ...paced, number, pieces: reliable, retryAt })
 		this.#host.transmit(bytes, frames)
 	}

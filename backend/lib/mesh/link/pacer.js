@@ -14,8 +14,12 @@ const NO_QUEUE_MS = 8
 const ROUND_MS = 40
 const BACK_OFF = 0.96
 const MIN_GROWTH = 0.02
+/** Growth stays slow until the last limit is clearly behind. */
+const NEAR_LIMIT = 1.12
 /** The empty link's delay is the lowest seen in the last one or two of these. */
 const BASE_PERIOD_MS = 10_000
+/** A queue that never emptied would come to be taken for the link's own delay. */
+const DRAIN_EVERY_MS = 3000
 
 /** A late timer may make up this much. */
 const CATCH_UP_MS = 4
@@ -36,11 +40,15 @@ export class Pacer {
 	#base = { since: -Infinity, current: Infinity, previous: Infinity }
 	#round = null
 	#changedAt = -Infinity
+	#lastLimit = 0
+	#drainedAt = -Infinity
 	#onCapacity
 	#sentBytes = 0
 	#answeredBytes = 0
 	/** When all that was sent will have left. */
 	freeAt = 0
+	/** The queue has just been emptied, so a small datagram would show the link's own delay. */
+	wantsBaseline = false
 	/** Smoothed delay that other traffic, or too high a rate, adds. */
 	queueMs = 0
 
@@ -76,6 +84,7 @@ export class Pacer {
 		if (now - this.#limitedAt < RESTART_AFTER_MS) return
 		this.#rate = Math.max(MIN_RATE, Math.min(rate, MAX_RESTART_RATE))
 		this.#growth = rate < MAX_RESTART_RATE ? MIN_GROWTH : 1
+		this.#lastLimit = rate < MAX_RESTART_RATE ? rate : 0
 	}
 
 	/** Returns what `onArrival` needs to know of this datagram. */
@@ -123,7 +132,14 @@ export class Pacer {
 		this.#growth = MIN_GROWTH
 		this.#changedAt = now
 		// A pause empties the queue at once, and the link stays busy meanwhile.
-		this.freeAt = Math.max(this.freeAt, now) + Math.min(queueMs, MAX_BACKLOG_MS)
+		let pauseMs = Math.min(queueMs, MAX_BACKLOG_MS)
+		if (now - this.#drainedAt > DRAIN_EVERY_MS) {
+			this.#drainedAt = now
+			this.wantsBaseline = true
+			pauseMs += QUEUE_MS
+		}
+		this.freeAt = Math.max(this.freeAt, now) + pauseMs
+		this.#lastLimit = rate
 		this.#onCapacity(rate, { isLimit: true })
 	}
 
@@ -132,7 +148,9 @@ export class Pacer {
 		if (queueMs > NO_QUEUE_MS) this.#growth = MIN_GROWTH
 		const ceiling = Math.min(MAX_RATE, Math.max(this.#rate, 2 * carried))
 		this.#rate = Math.min(ceiling, this.#rate * (1 + this.#growth))
-		this.#growth = Math.min(1, this.#growth * 1.5)
+		if (this.#rate > this.#lastLimit * NEAR_LIMIT) {
+			this.#growth = Math.min(1, this.#growth * 2)
+		}
 	}
 
 	#baseDelay(delay, now) {

@@ -25,6 +25,11 @@ export class Receiver {
 		return this.#meter.certainty
 	}
 
+	/** A link that has lost nothing so far needs fewer datagrams to judge. */
+	get isLossKnown() {
+		return this.lossCertainty >= (this.lossIn + this.lossOut > 0 ? 1 : 0.4)
+	}
+
 	/** Returns the messages that the datagram completes. */
 	accept(number, { wantsAck, loss, frames }, now) {
 		this.#meter.record(number, now)
