@@ -9,7 +9,6 @@ const REASONS = {
 		'Your position is shown on the map and shared with your team through its own nodes.',
 	lockedLocation:
 		'Your team keeps seeing where you are, and zone alerts keep working, while the phone is locked.',
-	microphone: 'Your team hears you while you hold the talk button.',
 	camera: 'Take photos to send to your team.',
 	photos: 'Choose photos to send to your team.',
 	localNetwork: 'The app finds your team’s node on its Wi-Fi and talks to it.',
@@ -55,6 +54,7 @@ module.exports = {
 	plugins: [
 		// Mods run last to first, and this one undoes what later ones add.
 		'./plugins/with-no-hosted-services',
+		'./plugins/with-locked-screen-audio',
 		'./plugins/with-room-for-history',
 		['expo-router', { sitemap: false }],
 		['expo-build-properties', { android: { usesCleartextTraffic: true } }],
@@ -83,7 +83,6 @@ module.exports = {
 			'expo-camera',
 			{
 				cameraPermission: REASONS.camera,
-				microphonePermission: REASONS.microphone,
 				// The scanner would link Google's ML Kit. The prebuilt Android library always does, so
 				// package.json has this one built from source.
 				barcodeScannerEnabled: false,

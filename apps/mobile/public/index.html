@@ -37,7 +37,7 @@
 			#root:empty {
 				background: url('/icon.svg') center / 96px no-repeat;
 			}
-			:focus-visible {
+			:where(:focus-visible) {
 				outline: 2px solid var(--primary);
 				outline-offset: 2px;
 			}

@@ -1,4 +1,5 @@
-import { systemClock } from '@core/clock/system-clock'
+import { audio } from '@/platform/audio'
+import { backgroundClock as clock } from '@/platform/background-clock'
 import { crypto } from '@/platform/crypto'
 import { files } from '@/platform/files'
 import { createNetworkPorts } from '@/platform/network'
@@ -6,8 +7,8 @@ import { secrets } from '@/platform/secrets'
 import { storage } from '@/platform/storage'
 
 export function createPorts() {
-	const clock = systemClock
 	return {
+		audio,
 		clock,
 		crypto,
 		files,

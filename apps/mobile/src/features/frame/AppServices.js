@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
+import { VoiceSession } from '@/features/talk/VoiceSession'
 import { onNotificationOpened } from '@/platform/notifications'
 
 /** What runs whichever screen is in front. It waits for the wizard, which asks for the permissions. */
@@ -11,6 +12,7 @@ export function AppServices() {
 	return (
 		<>
 			<NotificationTaps />
+			<VoiceSession />
 		</>
 	)
 }

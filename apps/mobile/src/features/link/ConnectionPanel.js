@@ -136,9 +136,7 @@ function NoTeam({ client, link, passphrase }) {
 	}
 	return (
 		<>
-			<Text>
-				You are the first here. Everyone who knows this passphrase can join.
-			</Text>
+			<Text>Anyone with this passphrase can join.</Text>
 			<PassphraseForm
 				twice
 				initial={passphrase}

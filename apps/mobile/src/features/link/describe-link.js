@@ -10,20 +10,15 @@ const look = (text, icon, tone, remedy) => ({ text, icon, tone, remedy })
 
 const LOOKS = {
 	standalone: look(TEXTS.standalone, WifiOff, 'neutral', 'Connect'),
-	connecting: look('Looking for a node', Wifi, 'neutral', 'Details'),
+	connecting: look('Looking for a node', Wifi, 'neutral', 'Help'),
 	connected: look('Connected', CircleCheck, 'success'),
-	lost: look(TEXTS.disconnected, WifiOff, 'warning', 'Details'),
-	not_found: look('No node found yet', WifiOff, 'warning', 'Details'),
+	lost: look(TEXTS.disconnected, WifiOff, 'warning', 'Help'),
+	not_found: look('No node found yet', WifiOff, 'warning', 'Help'),
 	wrong_passphrase: look(TEXTS.wrongPassphrase, KeyRound, 'danger', 'Retype'),
-	no_passphrase: look('Team passphrase needed', KeyRound, 'warning', 'Enter'),
-	no_team: look('This mesh has no team yet', Users, 'warning', 'Set up'),
-	other_team: look('This node has another team', Users, 'warning', 'Review'),
-	incompatible: look(
-		'Versions do not match',
-		TriangleAlert,
-		'danger',
-		'Details',
-	),
+	no_passphrase: look('Passphrase needed', KeyRound, 'warning', 'Enter'),
+	no_team: look('No team here yet', Users, 'primary', 'Set up'),
+	other_team: look('Another team’s node', Users, 'warning', 'Review'),
+	incompatible: look('Versions do not match', TriangleAlert, 'danger', 'Help'),
 }
 
 /** One name for where the link stands: its state, or the reason it was refused. */

@@ -6,7 +6,7 @@ import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
 import { ConnectionPanel } from '@/features/link/ConnectionPanel'
 import { space } from '@/theme'
-import { Button, Icon, Text } from '@/ui'
+import { Button, Column, Icon, Text } from '@/ui'
 import { WizardPage } from './WizardPage'
 
 export function NodeStep({ wizard, passphrase }) {
@@ -18,38 +18,45 @@ export function NodeStep({ wizard, passphrase }) {
 		if (link.store.getState().state === 'standalone') link.connect()
 	}, [client])
 
+	const skip = (
+		<Button
+			label={TEXTS.skipToStandalone}
+			variant="quiet"
+			onPress={wizard.exit}
+			testID="wizard-skip"
+		/>
+	)
+	const finish = (
+		<Button
+			label="Open the map"
+			onPress={wizard.finish}
+			testID="wizard-finish"
+		/>
+	)
+	// A refusal brings a form, whose own button must be the one in sight.
+	const footers = { connected: finish, refused: null }
+
 	return (
 		<WizardPage
 			wizard={wizard}
 			title="Connect to a node"
-			footer={
-				state === 'connected' ? (
-					<Button
-						label="Open the map"
-						onPress={wizard.finish}
-						testID="wizard-finish"
-					/>
-				) : (
-					<Button
-						label={TEXTS.skipToStandalone}
-						variant="quiet"
-						onPress={wizard.exit}
-						testID="wizard-skip"
-					/>
-				)
-			}
+			footer={state in footers ? footers[state] : skip}
 			testID="wizard-node"
 		>
-			<ConnectionPanel passphrase={passphrase} />
-			{state === 'refused' && (
-				<Button
-					label="Sort this out later"
-					variant="secondary"
-					onPress={wizard.finish}
-					style={styles.later}
-					testID="wizard-later"
-				/>
-			)}
+			<Column gap="sm">
+				<ConnectionPanel passphrase={passphrase} />
+				{state === 'refused' && (
+					<>
+						<Button
+							label="Sort this out later"
+							variant="secondary"
+							onPress={wizard.finish}
+							testID="wizard-later"
+						/>
+						{skip}
+					</>
+				)}
+			</Column>
 			<BandNotice />
 		</WizardPage>
 	)
@@ -67,7 +74,6 @@ function BandNotice() {
 }
 
 const styles = StyleSheet.create({
-	later: { marginTop: -space.sm },
 	notice: { flexDirection: 'row', gap: space.md },
 	fill: { flex: 1 },
 })

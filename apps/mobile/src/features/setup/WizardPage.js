@@ -8,7 +8,7 @@ export function WizardPage({ wizard, title, lead, children, ...props }) {
 	return (
 		<Screen
 			back={back}
-			subtitle={`Step ${number} of ${count}`}
+			subtitle={`Mesh Team setup · ${number} of ${count}`}
 			actions={
 				<Button
 					label="Exit"
