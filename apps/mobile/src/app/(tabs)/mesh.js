@@ -1,0 +1,1 @@
+export { MeshScreen as default } from '@/features/mesh/MeshScreen'

@@ -1,0 +1,4 @@
+import { router } from 'expo-router'
+
+export const openNode = ({ id }) =>
+	router.push({ pathname: '/node', params: { id } })
