@@ -75,7 +75,6 @@ module.exports = {
 				locationAlwaysPermission: REASONS.lockedLocation,
 				motionUsagePermission: false,
 				isIosBackgroundLocationEnabled: true,
-				isAndroidBackgroundLocationEnabled: true,
 				isAndroidForegroundServiceEnabled: true,
 			},
 		],

@@ -4,6 +4,8 @@ import Mic from 'lucide-react-native/icons/mic'
 import Settings from 'lucide-react-native/icons/settings'
 import Waypoints from 'lucide-react-native/icons/waypoints'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useClient } from '@/client/ClientProvider'
 import { makeStyles, radius, size, space } from '@/theme'
 import { Icon, Text, Touchable } from '@/ui'
 
@@ -21,7 +23,7 @@ const MAX_LABEL_SCALE = 1.2
 
 export function TabBar({ state, navigation, insets, rail }) {
 	const styles = useStyles()
-	const unread = 0
+	const unread = useStore(useClient().chat.store, (chat) => chat.unread)
 	const current = state.routes[state.index].name
 
 	return (

@@ -1,9 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell'
 import Check from 'lucide-react-native/icons/check'
+import MapPin from 'lucide-react-native/icons/map-pin'
 import Mic from 'lucide-react-native/icons/mic'
 import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { useAppVisible } from '@/platform/app-state'
+import {
+	getLocationPermission,
+	requestLocationPermission,
+} from '@/platform/location'
 import {
 	getMicrophonePermission,
 	requestMicrophonePermission,
@@ -16,6 +21,15 @@ import { openSettings } from '@/platform/open-settings'
 import { Button, Chip, Row, showError } from '@/ui'
 
 const PERMISSIONS = [
+	{
+		id: 'location',
+		title: 'Location',
+		icon: MapPin,
+		purpose: 'Puts you on the map',
+		without: 'Denied. The map works without your dot.',
+		read: getLocationPermission,
+		request: requestLocationPermission,
+	},
 	{
 		id: 'microphone',
 		title: 'Microphone',
