@@ -43,7 +43,12 @@ export function createLayerFiles({ folder, flat = false }) {
 				'content-length': size,
 				'content-type': 'application/octet-stream',
 			}
-			const post = request(url, { method: 'POST', headers, signal })
+			const post = request(url, {
+				method: 'POST',
+				headers,
+				signal,
+				agent: false,
+			})
 			const file = createReadStream(path)
 			// A refusal comes before the last byte has gone, and a fault also rejects `once`.
 			pipeline(file, counting(size, onProgress), post).catch((error) =>
@@ -51,7 +56,6 @@ export function createLayerFiles({ folder, flat = false }) {
 			)
 			const [response] = await once(post, 'response')
 			const body = await text(response)
-			post.destroy()
 			return { status: response.statusCode, body }
 		},
 		open: (id) => diskFile(join(folder, id, SOURCE_FILE), { writable: true }),

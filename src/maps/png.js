@@ -17,7 +17,7 @@ function chunk(type, data) {
 }
 
 /** One pass, for a phone's sake: libraries that run on Hermes compress once per filter type. */
-export function encodePng({ width, height, data }) {
+export function encodePng({ width, height, data }, deflate = zlibSync) {
 	const stride = width * 4
 	const rows = new Uint8Array((stride + 1) * height)
 	rows.set(data.subarray(0, stride), 1)
@@ -30,7 +30,7 @@ export function encodePng({ width, height, data }) {
 	return concatUint8Arrays([
 		SIGNATURE,
 		chunk('IHDR', [...word(width), ...word(height), ...EIGHT_BIT_RGBA]),
-		chunk('IDAT', zlibSync(rows, { level: 1 })),
+		chunk('IDAT', deflate(rows, { level: 1 })),
 		chunk('IEND', []),
 	])
 }

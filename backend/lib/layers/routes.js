@@ -12,6 +12,8 @@ const MEDIA_TYPES = {
 	pbf: 'application/x-protobuf',
 }
 const STATUSES = { no_layer: 404, node_unreachable: 503, node_full: 507 }
+/** A phone that walks out of range never closes its upload. */
+const UPLOAD_IDLE_MS = 120_000
 const TILE_PATH = '/layers/:id/tiles/:z(^\\d{1,2})/:x(^\\d{1,8})/:y(^\\d{1,8})'
 
 /** Aborts when the phone stops waiting, so a tile it panned away from costs no airtime. */
@@ -34,6 +36,7 @@ export async function layerRoutes(http, { layers, phones }) {
 	})
 
 	http.post('/layers', async ({ raw, query, headers }, reply) => {
+		raw.setTimeout(UPLOAD_IDLE_MS)
 		const id = await layers.uploads.receive(raw, {
 			name: String(query.name ?? ''),
 			size: Number(headers['content-length'] ?? 0),
