@@ -6,6 +6,7 @@ import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { parseArgs, promisify } from 'node:util'
 import zlib from 'node:zlib'
+import { listOfflineFiles } from './list-offline-files.js'
 
 const root = fileURLToPath(new URL('..', import.meta.url))
 const app = path.join(root, 'apps/mobile')
@@ -17,6 +18,7 @@ const INPUTS = [
 	'src',
 	'package-lock.json',
 	'scripts/build-web.js',
+	'scripts/list-offline-files.js',
 	...['src', 'assets', 'public', 'package-lock.json'].map(inApp),
 	...fs
 		.readdirSync(app)
@@ -100,6 +102,7 @@ if (built !== stamp && built !== hash) {
 	fs.rmSync(draft, { recursive: true, force: true })
 	exportApp()
 	copyMapWorker()
+	listOfflineFiles({ folder: draft, files: filesIn(draft), version: hash })
 	const quality = quick
 		? QUICK_BROTLI_QUALITY
 		: zlib.constants.BROTLI_MAX_QUALITY

@@ -11,7 +11,7 @@ config.resolver.nodeModulesPaths = [
 	path.join(__dirname, 'node_modules'),
 	rootModules,
 ]
-// expo-sqlite is WebAssembly in a browser.
+// SQLite is WebAssembly in a browser.
 config.resolver.assetExts.push('wasm')
 
 config.resolver.resolveRequest = (context, name, platform) => {

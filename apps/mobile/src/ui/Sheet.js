@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x'
 import {
 	KeyboardAvoidingView,
 	Modal,
-	Pressable,
+	Platform,
 	StyleSheet,
 	View,
 } from 'react-native'
@@ -16,6 +16,9 @@ import { Text } from './Text'
 import { useDismissKey } from './use-dismiss-key'
 
 const SLIDE = { duration: 200 }
+// To reveal a focused field, a browser would scroll the library's `overflow: hidden` box while the
+// sheet is still sliding in. Detached, it has no such box, and ours clips without scrolling.
+const CLIPS_ITSELF = Platform.OS === 'web'
 
 export function Sheet({ open, modal = true, ...props }) {
 	if (!open) return null
@@ -36,10 +39,10 @@ function ModalSheet(props) {
 		>
 			{/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
 			<GestureHandlerRootView style={styles.fill}>
-				<Pressable
-					aria-hidden
-					tabIndex={-1}
-					onPress={props.onClose}
+				<View
+					onStartShouldSetResponder={() => true}
+					onResponderRelease={props.onClose}
+					testID="sheet-scrim"
 					style={styles.scrim}
 				/>
 				<Panel bottomInset={insets.bottom} {...props} />
@@ -72,6 +75,8 @@ function Panel({
 					accessible={false}
 					accessibilityRole={null}
 					accessibilityLabel={null}
+					detached={CLIPS_ITSELF}
+					enableOverDrag={false}
 					enablePanDownToClose
 					// Dragging the content would fight with selecting text and with sideways lists.
 					enableContentPanningGesture={false}
@@ -133,7 +138,11 @@ function Handle() {
 const useStyles = makeStyles(({ colors, shadow }) => ({
 	fill: { flex: 1 },
 	scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-	layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+	layer: {
+		...StyleSheet.absoluteFill,
+		pointerEvents: 'box-none',
+		overflow: CLIPS_ITSELF ? 'clip' : 'visible',
+	},
 	column: {
 		flex: 1,
 		width: '100%',

@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
+import { ChatNotifications } from '@/features/chat/ChatNotifications'
 import { VoiceSession } from '@/features/talk/VoiceSession'
 import { onNotificationOpened } from '@/platform/notifications'
 
@@ -12,6 +13,7 @@ export function AppServices() {
 	return (
 		<>
 			<NotificationTaps />
+			<ChatNotifications />
 			<VoiceSession />
 		</>
 	)

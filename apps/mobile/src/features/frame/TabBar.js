@@ -4,8 +4,7 @@ import Mic from 'lucide-react-native/icons/mic'
 import Settings from 'lucide-react-native/icons/settings'
 import Waypoints from 'lucide-react-native/icons/waypoints'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
-import { useClient } from '@/client/ClientProvider'
+import { useUnreadCount } from '@/features/chat/use-unread-count'
 import { makeStyles, radius, size, space } from '@/theme'
 import { Icon, Text, Touchable } from '@/ui'
 
@@ -23,7 +22,7 @@ const MAX_LABEL_SCALE = 1.2
 
 export function TabBar({ state, navigation, insets, rail }) {
 	const styles = useStyles()
-	const unread = useStore(useClient().chat.store, (chat) => chat.unread)
+	const unread = useUnreadCount()
 	const current = state.routes[state.index].name
 
 	return (
