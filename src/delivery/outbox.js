@@ -47,6 +47,7 @@ export class Outbox extends EventEmitter {
 
 	async load() {
 		const { teamData } = this.#context
+		await this.#sent.load()
 		const items = await teamData.getMany(await teamData.keys(PREFIX))
 		for (const item of items
 			.filter(Boolean)

@@ -4,6 +4,9 @@ import { ENVELOPE_KINDS, envelopeKey } from '../protocol/envelope.js'
 import { HISTORY_MS, MAX_OFFER_KEYS } from '../protocol/limits.js'
 
 const PREFIX = 'sent/'
+const MINUTES_KEY = 'connected-minutes'
+/** A date can leap by years, so an item must also have been on offer this long to expire. */
+const MIN_MINUTES_OFFERED = 24 * 60
 
 const storageKey = (item) => PREFIX + (item.slot ?? item.id)
 
@@ -13,13 +16,24 @@ const storageKey = (item) => PREFIX + (item.slot ?? item.id)
  */
 export class SentItems {
 	#context
+	#minutes
 
 	constructor(context) {
 		this.#context = context
 	}
 
+	async load() {
+		const { teamData, clock, link } = this.#context
+		this.#minutes = (await teamData.get(MINUTES_KEY)) ?? 0
+		clock.every(60_000, () => {
+			if (!link.isConnected) return
+			teamData.set(MINUTES_KEY, ++this.#minutes).catch(this.#report)
+		})
+	}
+
 	save(item) {
-		return this.#context.teamData.set(storageKey(item), item)
+		const saved = { sentAtMinute: this.#minutes, ...item }
+		return this.#context.teamData.set(storageKey(item), saved)
 	}
 
 	delete(id) {
@@ -49,13 +63,12 @@ export class SentItems {
 	}
 
 	async #offerPage(items) {
-		const { link, membership, clock, teamData, seal } = this.#context
+		const { link, membership, teamData, seal } = this.#context
 		const readable = new Set(membership.chain.map(({ keyId }) => keyId))
 		const offered = new Map()
 		const writes = []
 		for (const item of items) {
-			const age = clock.now() - item.createdAt
-			if (ENVELOPE_KINDS[item.kind].expires && age > HISTORY_MS) {
+			if (this.#hasExpired(item)) {
 				writes.push(teamData.delete(storageKey(item)))
 			} else if (readable.has(item.keyId)) {
 				offered.set(envelopeKey(item.id, item.keyId), item)
@@ -75,6 +88,14 @@ export class SentItems {
 		for (const { kind, ...fields } of batchEnvelopes(envelopes)) {
 			link.send(kind, fields)
 		}
+	}
+
+	#hasExpired({ kind, createdAt, sentAtMinute }) {
+		return (
+			ENVELOPE_KINDS[kind].expires &&
+			this.#context.clock.now() - createdAt > HISTORY_MS &&
+			this.#minutes - sentAtMinute >= MIN_MINUTES_OFFERED
+		)
 	}
 
 	/** A link that dropped or a full phone is no fault: the next connection offers again. */
