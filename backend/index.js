@@ -1,5 +1,6 @@
 import { hostname } from 'node:os'
 import { systemClock } from '../src/clock/system-clock.js'
+import { isLoopback } from '../src/link/address.js'
 import { DEFAULT_PORT } from '../src/protocol/limits.js'
 import { assembleNode } from './assemble.js'
 import { lockDataFolder } from './lib/disk.js'
@@ -10,7 +11,6 @@ import { createLog } from './lib/log.js'
 import { nodeCrypto } from './lib/node-crypto.js'
 
 const ALL_INTERFACES = '0.0.0.0'
-const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i
 
 /**
  * Runs a node. Resolves, once it is ready, to its services and where to reach it.
@@ -47,7 +47,7 @@ export async function startNode({
 		const options = {
 			...{ ...rest, dataDir, name, host, meshPort, peers },
 			port: listener.port,
-			discovery: discovery && !LOOPBACK.test(host),
+			discovery: discovery && !isLoopback(host),
 		}
 		const parts = { options, data, clock, log, crypto: nodeCrypto }
 		const node = await assembleNode({ ...parts, http: server.http })

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs'
 import { Command } from 'commander'
 import ensureError from 'ensure-error'
 import { register as registerDemo } from './demo/command.js'
+import { register as registerMaps } from './maps.js'
 import { register as registerNode } from './node/command.js'
 import { register as registerPhone } from './phone/command.js'
 
@@ -19,7 +20,12 @@ const program = new Command('mesh-team')
 		outputError: (text, write) => write(`${oneLine(text)}\n`),
 	})
 // Each command loads its heavy parts only when it runs.
-for (const register of [registerNode, registerPhone, registerDemo]) {
+for (const register of [
+	registerNode,
+	registerPhone,
+	registerDemo,
+	registerMaps,
+]) {
 	register(program)
 }
 

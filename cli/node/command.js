@@ -6,6 +6,8 @@ import { hostAndPortOf, parseAddress } from '../../src/link/address.js'
 import { DEFAULT_PORT } from '../../src/protocol/limits.js'
 import { portNumber, wholeNumber } from '../options.js'
 import { untilStopped } from '../until-stopped.js'
+import { register as registerDoctor } from './doctor.js'
+import { addHardwareOptions, hardwareOptions } from './hardware-options.js'
 
 const MEGABYTE = 1024 * 1024
 /** A name travels in link reports, which must stay small. */
@@ -30,6 +32,7 @@ async function run({ data, mesh, peer, maxHistory, ...options }) {
 	const { startNode } = await import('../../backend/index.js')
 	const node = await startNode({
 		...options,
+		...(await hardwareOptions(options)),
 		dataDir: data,
 		meshFile: mesh,
 		peers: peer,
@@ -77,6 +80,8 @@ export function register(program) {
 			wholeNumber(1, 1_000_000),
 		)
 		.action(run)
+	addHardwareOptions(node)
+	registerDoctor(node)
 
 	node
 		.command('join')

@@ -46,5 +46,7 @@ export function parseAddress(typed, defaultPort = DEFAULT_PORT) {
 	return `${SCHEMES[scheme]}://${host}:${port}`
 }
 
+export const isLoopback = (host) =>
+	/^(localhost|127(\.\d+){3}|::1)$/i.test(host)
 export const httpUrlOf = (address) => address.replace(/^ws/, 'http')
 export const hostAndPortOf = (address) => address.replace(/^\w+:\/\//, '')
