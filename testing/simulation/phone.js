@@ -8,13 +8,16 @@ export class SimulatedPhone {
 	announced = []
 	/** Out of range of every node. */
 	isAway = false
+	/** How wrong its date is. */
+	skewMs
 	#world
 	#clock
 	#disk = memoryStorage()
 
 	constructor({ world, skewMs }) {
 		this.#world = world
-		this.#clock = world.skewedClock(skewMs)
+		this.#clock = world.skewedClock(() => this.skewMs)
+		this.skewMs = skewMs
 	}
 
 	async start() {

@@ -12,6 +12,11 @@ import { SimulatedPhone } from './phone.js'
 import { Wifi } from './wifi.js'
 
 const STEP_MS = 50
+const NO_LOCAL_NETWORK = {
+	batctl: { localClients: async () => undefined },
+	arpTable: async () => '',
+	networks: () => [],
+}
 /** Never bound or dialled. Being loopback, it keeps a node from looking for hardware. */
 const hostOf = (index) => `127.0.0.${index + 1}`
 const meshAddress = (index) => `${hostOf(index)}:4781`
@@ -73,17 +78,20 @@ export class World {
 		return this.links[this.pairs.findIndex(isPair)]
 	}
 
-	/** The shared clock, but with a date that is wrong by `skewMs`. */
-	skewedClock(skewMs = 0) {
+	note(line) {
+		this.lines.push(`${Math.round(this.clock.monotonic())} ms ${line}`)
+	}
+
+	/** The shared clock, but with a date that is wrong by `skewMs()`. */
+	skewedClock(skewMs) {
 		const { now, monotonic, after, every } = this.clock
-		return { now: () => now() + skewMs, monotonic, after, every }
+		return { now: () => now() + (skewMs() ?? 0), monotonic, after, every }
 	}
 
 	/** `disk` is what `stopNode` or `diskOf` gave, or null for a wiped folder. */
 	async startNode(index, { disk = this.#disks[index], skewMs, options } = {}) {
 		const name = `node-${index}`
-		const record = (line) =>
-			this.lines.push(`${this.clock.monotonic()} ${name} ${line}`)
+		const record = (line) => this.note(`${name}: ${line}`)
 		const log = {
 			info: record,
 			warn: record,
@@ -99,6 +107,7 @@ export class World {
 				dataDir: join(this.#dir, name),
 				peers: called.map(([other]) => meshAddress(other)),
 				meshTransport: transport,
+				localNetwork: NO_LOCAL_NETWORK,
 				...this.#settings.options,
 				...options,
 			},
@@ -107,7 +116,7 @@ export class World {
 				meshSecret: this.#meshSecret,
 				...openDatabase(disk ?? ':memory:'),
 			},
-			clock: this.skewedClock(skewMs),
+			clock: this.skewedClock(() => skewMs),
 			crypto: this.crypto,
 			log,
 		})
@@ -119,6 +128,7 @@ export class World {
 	/** A power cut: the node says no goodbye, and keeps only what it had committed. */
 	async stopNode(index) {
 		const node = this.nodes[index]
+		this.note(`node-${index} loses power`)
 		this.#disks[index] = this.diskOf(index)
 		this.nodes[index] = undefined
 		node.options.meshTransport.close()
