@@ -58,6 +58,9 @@ export async function createPositions(context) {
 			const taken = own.takeFix(fix)
 			if (taken) store.setState({ own: taken })
 		},
+		/** The own fix, while it is fresh enough to measure from. */
+		currentFix: () =>
+			own.track.status(book.now()) === 'live' ? own.track.fix : null,
 		teammates: () =>
 			listTeammates({ book, members: members(), ownId: own.track.deviceId }),
 		save: book.save,

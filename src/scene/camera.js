@@ -61,9 +61,7 @@ export class Camera {
 	/** `move(view, { ms, even })` is the renderer's. Returns the function that detaches it. */
 	attach(move) {
 		this.#move = move
-		this.#whenReady?.()
-		this.#whenReady = undefined
-		this.keepUp()
+		this.#start()
 		return () => (this.#move = undefined)
 	}
 
@@ -84,6 +82,13 @@ export class Camera {
 		else this.release()
 	}
 
+	resized({ width, height }) {
+		// A hidden tab may be laid out with no size.
+		if (!width || !height) return
+		this.moved({ width, height }, { resting: this.#zoomAtTouch === undefined })
+		this.#start()
+	}
+
 	follow(following) {
 		this.store.setState({ following })
 		this.#zoomAtTouch = undefined
@@ -100,8 +105,7 @@ export class Camera {
 
 	/** Moves with whoever is followed. */
 	keepUp() {
-		if (!this.#move || !this.view.width || this.#zoomAtTouch !== undefined)
-			return
+		if (!this.#isReady() || this.#zoomAtTouch !== undefined) return
 		if (this.following === WHOLE_TEAM) return this.#frameTeam()
 		const dot = this.#followedDot()
 		if (!dot) return
@@ -141,7 +145,7 @@ export class Camera {
 					maxZoom: 18,
 				}),
 			)
-		if (this.#move) go()
+		if (this.#isReady()) go()
 		else this.#whenReady = go
 	}
 
@@ -152,6 +156,17 @@ export class Camera {
 
 	faceNorth() {
 		this.#adjust({ bearing: 0 })
+	}
+
+	#isReady() {
+		return Boolean(this.#move && this.view.width)
+	}
+
+	#start() {
+		if (!this.#isReady()) return
+		this.#whenReady?.()
+		this.#whenReady = undefined
+		this.keepUp()
 	}
 
 	#adjust(change) {
@@ -231,7 +246,7 @@ export class Camera {
 	}
 
 	#go(goal, { ms = MOVE_MS, even = false } = {}) {
-		if (!this.#move) return
+		if (!this.#isReady()) return
 		const { width, height, zoom } = this.view
 		const { x, y } = projectorFor(this.view)(goal)
 		const isFar =

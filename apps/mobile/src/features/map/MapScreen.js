@@ -1,0 +1,79 @@
+import { MAP_COLORS } from '@core/scene/colors'
+import { buildOverlay } from '@core/scene/overlay'
+import { useCallback, useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useClient } from '@/client/ClientProvider'
+import { useLayerSources } from '@/features/layers/use-layer-sources'
+import { useTheme } from '@/theme'
+import { MapControls } from './controls/MapControls'
+import { MapPanels } from './MapPanels'
+import { MapRenderer } from './renderer/MapRenderer'
+import { toolOnMap, usePanel } from './use-panel'
+import { useUnits } from './use-preference'
+import { useScene } from './use-scene'
+
+export function MapScreen() {
+	const { annotations } = useClient()
+	const theme = useTheme().dark ? 'dark' : 'light'
+	const scene = useScene()
+	const layers = useLayerSources()
+	const panels = usePanel(scene, annotations)
+	const [isReady, setReady] = useState(false)
+	const [failure, setFailure] = useState(null)
+	const markReady = useCallback(() => setReady(true), [])
+
+	return (
+		<View
+			style={[styles.screen, { backgroundColor: MAP_COLORS[theme].land }]}
+			testID="map-screen"
+		>
+			<View
+				style={StyleSheet.absoluteFill}
+				onLayout={({ nativeEvent: { layout } }) => scene.camera.resized(layout)}
+				testID={isReady ? 'map' : 'map-loading'}
+			>
+				<MapRenderer
+					scene={scene}
+					theme={theme}
+					layers={layers}
+					onPress={panels.press}
+					onLongPress={panels.longPress}
+					onReady={markReady}
+					onFailure={setFailure}
+				/>
+			</View>
+			<SceneContent scene={scene} theme={theme} panel={panels.panel} />
+			<MapControls
+				camera={scene.camera}
+				layers={layers}
+				failure={failure}
+				panels={panels}
+			/>
+			<MapPanels camera={scene.camera} {...panels} />
+		</View>
+	)
+}
+
+/** Hands the scene what React knows. It draws nothing, so its renders cost the screen nothing. */
+function SceneContent({ scene, theme, panel }) {
+	const { annotations, voice } = useClient()
+	const { markers, zones } = useStore(annotations.store)
+	const talkerId = useStore(voice.store, (talk) => talk.talkerId)
+	const units = useUnits()
+	const selectedId = panel?.id ?? panel?.editing ?? panel?.draft?.id ?? null
+
+	useEffect(
+		() => scene.setLook({ theme, selectedId, talkerId }),
+		[scene, theme, selectedId, talkerId],
+	)
+	useEffect(() => {
+		const tool = toolOnMap(panel)
+		scene.setOverlay(
+			buildOverlay({ markers, zones, tool, selectedId, units, theme }),
+		)
+	}, [scene, markers, zones, panel, selectedId, units, theme])
+	return null
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } })

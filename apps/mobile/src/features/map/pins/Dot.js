@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native'
+import { makeStyles, radius } from '@/theme'
+
+const POINTER = 14
+
+/** A teammate or this phone. Shape says what color cannot: a ring for you, a square for a guest, hollow when lost. */
+export function Dot({ pin }) {
+	const styles = useStyles()
+	const { color, heading, kind, isGuest, status, selected, talking } = pin
+	return (
+		<>
+			{(selected || talking) && (
+				<View
+					style={[styles.halo, talking && styles.talking]}
+					testID={talking ? 'talking-ring' : undefined}
+				/>
+			)}
+			{heading !== null && (
+				<View
+					style={[
+						StyleSheet.absoluteFill,
+						{ transform: [{ rotate: `${heading}deg` }] },
+					]}
+				>
+					<View style={[styles.pointer, { backgroundColor: color }]} />
+				</View>
+			)}
+			<View
+				style={[
+					styles.disc,
+					isGuest && styles.guest,
+					{ backgroundColor: color },
+				]}
+				testID={`status-${status}`}
+			>
+				{(kind === 'own' || status === 'hidden') && (
+					<View style={[styles.core, status === 'hidden' && styles.hollow]} />
+				)}
+			</View>
+		</>
+	)
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+	disc: {
+		flex: 1,
+		alignItems: 'center',
+		justifyContent: 'center',
+		borderRadius: radius.pill,
+		borderWidth: 3,
+		borderColor: colors.onTeam,
+		boxShadow: '0 1px 3px rgba(14, 17, 22, 0.5)',
+	},
+	guest: { borderRadius: 6 },
+	core: {
+		width: 7,
+		height: 7,
+		borderRadius: radius.pill,
+		backgroundColor: colors.onTeam,
+	},
+	hollow: { width: 12, height: 12 },
+	// A square stood on its corner, half under the disc.
+	pointer: {
+		alignSelf: 'center',
+		width: POINTER,
+		height: POINTER,
+		marginTop: -POINTER / 2 + 1,
+		borderTopLeftRadius: 3,
+		borderWidth: 1.5,
+		borderColor: colors.onTeam,
+		transform: [{ rotate: '45deg' }],
+	},
+	halo: {
+		position: 'absolute',
+		top: -9,
+		right: -9,
+		bottom: -9,
+		left: -9,
+		borderRadius: radius.pill,
+		borderWidth: 2,
+		borderColor: colors.primary,
+		backgroundColor: `${colors.primary}33`,
+	},
+	talking: {
+		borderWidth: 3,
+		borderColor: colors.success,
+		backgroundColor: `${colors.success}44`,
+	},
+}))
