@@ -3,6 +3,7 @@ import { latitudeField, longitudeField } from '../geo/fields.js'
 import { areaOf, crossesItself } from '../geo/polygon.js'
 import { countCharacters } from '../profile/characters.js'
 import { colorField } from '../profile/fields.js'
+import { deviceIdField, itemIdField } from '../protocol/wire-fields.js'
 
 export const MAX_TITLE_CHARACTERS = 40
 export const MIN_ZONE_POINTS = 3
@@ -76,10 +77,8 @@ const zoneFields = {
 	alertOnExit: v.optional(v.boolean(), false),
 }
 
-const hex = (length) =>
-	v.pipe(v.string(), v.regex(new RegExp(`^[\\da-f]{${length}}$`)))
 const time = v.pipe(v.number(), v.safeInteger())
-const version = { id: hex(32), updatedAt: time }
+const version = { id: itemIdField, updatedAt: time }
 
 const bodyOf = (fields) =>
 	v.variant('deleted', [
@@ -88,7 +87,7 @@ const bodyOf = (fields) =>
 			...version,
 			...fields,
 			deleted: v.literal(false),
-			authorId: hex(16),
+			authorId: deviceIdField,
 			createdAt: time,
 		}),
 	])

@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import { count, deviceIdField } from '../protocol/wire-fields.js'
 import { isReportSized } from './report.js'
 
 /** Whole trails are asked for a few at a time, so one answer is never large. */
@@ -6,8 +7,6 @@ export const MAX_TRAILS_ASKED = 10
 export const MAX_GAPS = 64
 /** About 6 KB. */
 export const MAX_REPORTS_SENT = 100
-
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
 
 export const sealedReport = v.pipe(
 	v.instance(Uint8Array),
@@ -24,7 +23,7 @@ export const agedReports = v.pipe(
 export const wantedTrails = v.pipe(
 	v.array(
 		v.tuple([
-			v.pipe(v.string(), v.regex(/^[\da-f]{16}$/)),
+			deviceIdField,
 			v.pipe(v.array(v.tuple([count, count])), v.maxLength(MAX_GAPS)),
 		]),
 	),

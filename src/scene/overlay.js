@@ -7,7 +7,8 @@ import { areaShape, lineShape } from './shapes.js'
 export const MARKER_RADIUS = 16
 export const NODE_RADIUS = 14
 export const VERTEX_RADIUS = 8
-const RANKS = { tool: 0, marker: 5, node: 6, note: 7, zone: 8 }
+export const PLACE_RADIUS = 6
+const RANKS = { tool: 0, marker: 5, node: 6, note: 7, zone: 8, place: 9 }
 /** Enough for a long great circle to show its curve. */
 const ARC_STEPS = 32
 
@@ -39,6 +40,13 @@ function markerItem({ id, title, icon, lat, lon }, selected) {
 		},
 	}
 }
+
+const placeItem = ({ id, lat, lon, name, color }) => ({
+	point: { lat, lon },
+	radius: PLACE_RADIUS,
+	line: name ? { text: String(name) } : undefined,
+	pin: { id, kind: 'place', name, color, inert: true, rank: RANKS.place },
+})
 
 function drawZone({ id, name, points, color }, selected, theme) {
 	const corners = cornersOf(points)
@@ -133,6 +141,7 @@ function drawTool({ name, points }, units, theme) {
 export function buildOverlay({
 	markers,
 	zones,
+	places = [],
 	health,
 	tool,
 	selectedId,
@@ -147,6 +156,7 @@ export function buildOverlay({
 			),
 			shapes: [],
 		},
+		{ items: places.map(placeItem), shapes: [] },
 		...(health ? [drawHealth(health)] : []),
 		...(tool ? [drawTool(tool, units, theme)] : []),
 	]

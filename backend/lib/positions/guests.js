@@ -15,7 +15,7 @@ const SOURCE_NAMES = { lora: 'LoRa', tak: 'TAK' }
 /** A little under the phones' interval, so a source on the same beat never loses every other fix. */
 const MIN_INTERVAL_MS = MOVING_INTERVAL_MS - 500
 
-function cleanCallsign(text) {
+export function cleanCallsign(text) {
 	const printable = String(text ?? '')
 		.replace(/[\p{Cc}\p{Bidi_Control}\s]+/gu, ' ')
 		.normalize('NFC')

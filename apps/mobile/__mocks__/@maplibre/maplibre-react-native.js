@@ -8,8 +8,16 @@ export const setMarkerProps = jest.fn()
 
 export const Map = (props) =>
 	createElement('MapLibreMap', { testID: 'native-map', ...props })
-export const GeoJSONSource = (props) =>
-	createElement('GeoJSONSource', { testID: `source-${props.id}`, ...props })
+
+const source = (name) =>
+	function Source(props) {
+		return createElement(name, { testID: `source-${props.id}`, ...props })
+	}
+
+export const GeoJSONSource = source('GeoJSONSource')
+export const ImageSource = source('ImageSource')
+export const RasterSource = source('RasterSource')
+export const VectorSource = source('VectorSource')
 export const Layer = (props) => createElement('Layer', props)
 
 export function Camera({ ref, ...props }) {

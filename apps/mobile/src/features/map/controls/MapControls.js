@@ -4,9 +4,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { LinkBanner } from '@/features/link/LinkBanner'
+import { HealthLegend } from '@/features/mesh/health-overlay'
+import { MissingNodes } from '@/features/mesh/MissingNodes'
+import { QuickReplyButton } from '@/features/quick-replies/QuickReplyButton'
 import { FloatingTalkButton } from '@/features/talk/FloatingTalkButton'
 import { size, space } from '@/theme'
 import { Banner, IconButton } from '@/ui'
+import { usePreference } from '../use-preference'
 import { Compass, FollowMeButton, ZoomButtons } from './CameraButtons'
 import { LocationPrompt } from './LocationPrompt'
 import { ScaleBar } from './ScaleBar'
@@ -15,6 +19,7 @@ import { TeamPill } from './TeamPill'
 /** Everything that floats over the map. What is used while walking is at the bottom, under a thumb. */
 export function MapControls({ camera, layers, failure, panels }) {
 	const insets = useSafeAreaInsets()
+	const [showsHealth] = usePreference('showsMeshHealth')
 	return (
 		<View
 			style={[
@@ -25,6 +30,7 @@ export function MapControls({ camera, layers, failure, panels }) {
 			<View style={styles.top}>
 				<View style={styles.notices}>
 					<LinkBanner floating />
+					<MissingNodes floating />
 					<TeamPill
 						camera={camera}
 						onOpenList={() => panels.open({ type: 'team' })}
@@ -39,6 +45,7 @@ export function MapControls({ camera, layers, failure, panels }) {
 						/>
 					)}
 					<LocationPrompt />
+					{showsHealth && <HealthLegend />}
 				</View>
 				<View style={styles.stack}>
 					<IconButton
@@ -61,6 +68,7 @@ export function MapControls({ camera, layers, failure, panels }) {
 						onPress={() => panels.open({ type: 'tools' })}
 						testID="map-tools"
 					/>
+					<QuickReplyButton />
 				</View>
 				<ScaleBar camera={camera} layers={layers} />
 				<View style={styles.stack}>

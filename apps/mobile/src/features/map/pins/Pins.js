@@ -1,5 +1,10 @@
 import { DOT_RADIUS } from '@core/scene/dot-looks'
-import { MARKER_RADIUS, NODE_RADIUS, VERTEX_RADIUS } from '@core/scene/overlay'
+import {
+	MARKER_RADIUS,
+	NODE_RADIUS,
+	PLACE_RADIUS,
+	VERTEX_RADIUS,
+} from '@core/scene/overlay'
 import RadioTower from 'lucide-react-native/icons/radio-tower'
 import { memo } from 'react'
 import { View } from 'react-native'
@@ -7,6 +12,7 @@ import { useStore } from 'zustand'
 import { markerIcon } from '@/features/annotations/marker-icons'
 import { makeStyles, radius } from '@/theme'
 import { Icon } from '@/ui'
+import { IMPORTED_LOOK } from '../renderer/imported-look'
 import { Dot } from './Dot'
 import { PinLabel } from './PinLabel'
 
@@ -26,6 +32,11 @@ const KINDS = {
 		Body: NodeBadge,
 		radius: NODE_RADIUS,
 		testID: ({ name }) => `map-node-${name}`,
+	},
+	place: {
+		Body: Place,
+		radius: PLACE_RADIUS,
+		testID: ({ name }) => `place-${name}`,
 	},
 	vertex: { Body: Vertex, radius: VERTEX_RADIUS, testID: ({ id }) => id },
 	// A native map will not place a view without a size.
@@ -95,6 +106,17 @@ function NodeBadge({ pin }) {
 	)
 }
 
+function Place({ pin }) {
+	return (
+		<View
+			style={[
+				useStyles().place,
+				{ backgroundColor: pin.color ?? IMPORTED_LOOK['icon-color'] },
+			]}
+		/>
+	)
+}
+
 function Vertex() {
 	return <View style={useStyles().vertex} />
 }
@@ -111,6 +133,12 @@ const useStyles = makeStyles(({ colors }) => ({
 	},
 	selected: { backgroundColor: colors.primary },
 	node: { borderColor: colors.text, backgroundColor: colors.background },
+	place: {
+		flex: 1,
+		borderRadius: radius.pill,
+		borderWidth: 1.5,
+		borderColor: colors.onTeam,
+	},
 	vertex: {
 		flex: 1,
 		borderRadius: radius.pill,

@@ -1,6 +1,7 @@
-import { boundsOf, boundsOverlap } from '@core/geo/bounds'
+import { boundsOverlap } from '@core/geo/bounds'
 import { MAX_LATITUDE } from '@core/geo/mercator'
 import { MAP_COLORS } from '@core/scene/colors'
+import { imageBounds } from '@core/scene/layers-in-sight'
 import { viewBounds } from '@core/scene/viewport'
 import { memo } from 'react'
 import { Overlay, UrlTile } from 'react-native-maps'
@@ -26,8 +27,6 @@ const EVERYWHERE = {
 }
 
 const filled = (fill) => ({ fill, 'fill-opacity': 1, 'stroke-opacity': 0 })
-const boxOf = ({ corners }) =>
-	boundsOf(corners.map(([lon, lat]) => ({ lat, lon })))
 
 /** Stops MapKit from drawing Apple's map, and so from fetching it. */
 export function NoAppleMap() {
@@ -51,19 +50,6 @@ export const AppleGround = memo(function AppleGround({ theme, showsOutline }) {
 	]
 })
 
-/** MapKit cannot draw vector tiles, and holds each image whole, so only those in sight are kept. */
-export function drawableLayers(layers, view) {
-	return layers.filter((layer) => {
-		if (layer.type !== 'image') return layer.type !== 'vector'
-		const { minZoom = 0, maxZoom = Infinity } = layer
-		return (
-			view.zoom >= minZoom &&
-			view.zoom < maxZoom &&
-			boundsOverlap(boxOf(layer), viewBounds(view))
-		)
-	})
-}
-
 export const coversView = (layer, view) =>
 	layer.type === 'image' ||
 	(layer.type === 'raster' &&
@@ -83,7 +69,7 @@ export const AppleLayer = memo(function AppleLayer({ layer }) {
 		)
 	}
 	if (layer.type === 'image') {
-		const [west, south, east, north] = boxOf(layer)
+		const [west, south, east, north] = imageBounds(layer)
 		const northEastThenSouthWest = [
 			[north, east],
 			[south, west],

@@ -3,10 +3,13 @@ import { MAX_ZOOM, MIN_ZOOM } from '@core/scene/viewport'
 import {
 	Camera,
 	GeoJSONSource,
+	ImageSource,
 	Layer,
 	Map as MapLibre,
 	Marker,
 	NetworkManager,
+	RasterSource,
+	VectorSource,
 } from '@maplibre/maplibre-react-native'
 import {
 	memo,
@@ -19,7 +22,13 @@ import {
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Pins } from '../pins/Pins'
-import { ABOVE_GRID, baseStyle, shapeLayers } from './maplibre-style'
+import {
+	ABOVE_GRID,
+	BELOW_SCENE,
+	drawLayer,
+	groundStyle,
+	shapeLayers,
+} from './maplibre-style'
 
 export const SHAPE_INTERVAL_MS = 125
 
@@ -50,10 +59,8 @@ export function MapRenderer({
 	const cameraRef = useRef(null)
 	const [initialView] = useState(() => stopOf(camera.view))
 	const [isLoaded, setLoaded] = useState(false)
-	const mapStyle = useMemo(
-		() => JSON.stringify(baseStyle({ theme, layers })),
-		[theme, layers],
-	)
+	// A new style reloads the whole map, so only the ground is in it.
+	const mapStyle = useMemo(() => JSON.stringify(groundStyle(theme)), [theme])
 
 	useEffect(() => {
 		// On a Wi-Fi without internet it would otherwise ask the node for no tiles.
@@ -104,6 +111,7 @@ export function MapRenderer({
 				minZoom={MIN_ZOOM}
 				maxZoom={MAX_ZOOM}
 			/>
+			<UserLayers layers={layers} theme={theme} />
 			{SHAPE_NAMES.map((name) => (
 				<Shape key={name} scene={scene} name={name} theme={theme} />
 			))}
@@ -111,6 +119,34 @@ export function MapRenderer({
 		</MapLibre>
 	)
 }
+
+const SOURCES = {
+	raster: RasterSource,
+	vector: VectorSource,
+	image: ImageSource,
+	geojson: GeoJSONSource,
+}
+
+const UserLayers = memo(function UserLayers({ layers, theme }) {
+	const drawn = layers
+		.map((layer) => drawLayer(layer, theme))
+		.filter(({ styleLayers }) => styleLayers.length)
+	// The library's sources take no bounds.
+	return drawn.map(
+		({ id, source: { type, bounds, ...props }, styleLayers }, i) => {
+			const Source = SOURCES[type]
+			// Left alone, one that is switched on later would land on top.
+			const beforeId = drawn[i + 1]?.styleLayers[0].id ?? BELOW_SCENE
+			return (
+				<Source key={id} id={id} {...props}>
+					{styleLayers.map((layer) => (
+						<Layer key={layer.id} {...layer} beforeId={beforeId} />
+					))}
+				</Source>
+			)
+		},
+	)
+})
 
 const Shape = memo(function Shape({ scene, name, theme }) {
 	const data = useStore(scene.shapes, (shapes) => shapes[name])

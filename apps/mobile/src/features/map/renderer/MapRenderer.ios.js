@@ -22,13 +22,7 @@ import MapView, { Marker } from 'react-native-maps'
 import { useStore } from 'zustand'
 import { Pins } from '../pins/Pins'
 import { coordinateOf, overlaysOf, shapeLook } from './apple-overlays'
-import {
-	AppleGround,
-	AppleLayer,
-	coversView,
-	drawableLayers,
-	NoAppleMap,
-} from './AppleGround'
+import { AppleGround, AppleLayer, coversView, NoAppleMap } from './AppleGround'
 
 /** MapKit removes and re-adds an overlay for every change. */
 export const SHAPE_INTERVAL_MS = 500
@@ -100,7 +94,8 @@ export function MapRenderer({
 		})
 	}, [camera, isLoaded, onReady])
 
-	const drawn = drawableLayers(layers, view)
+	// MapKit draws raster tiles only.
+	const drawn = layers.filter(({ type }) => type !== 'vector')
 	const showsOutline = view.zoom < GRID_FROM_ZOOM
 	// MapKit stacks overlays in the order added, so each group is added again when one beneath it changes.
 	const groundKey = `${theme}/${showsOutline}`

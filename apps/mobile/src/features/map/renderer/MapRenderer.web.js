@@ -4,7 +4,12 @@ import { addProtocol, Map as MapLibre, setWorkerUrl } from 'maplibre-gl'
 import 'maplibre-gl/dist/maplibre-gl.css'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react'
 import { Pins } from '../pins/Pins'
-import { ABOVE_GRID, baseStyle, shapeLayers } from './maplibre-style'
+import {
+	ABOVE_GRID,
+	drawLayer,
+	groundStyle,
+	shapeLayers,
+} from './maplibre-style'
 
 export const SHAPE_INTERVAL_MS = 80
 
@@ -26,21 +31,29 @@ addProtocol(PROTOCOL, async ({ url }) => {
 	const bytes = await tileLoaders.get(decodeURIComponent(id))?.(
 		...zxy.map(Number),
 	)
-	// MapLibre hands the buffer to its worker, so it gets a copy.
-	return { data: bytes ? new Uint8Array(bytes).buffer : new ArrayBuffer(0) }
+	// On this status MapLibre scales the tile above instead.
+	if (!bytes) throw Object.assign(new Error('No such tile'), { status: 404 })
+	// It hands the buffer to its worker, so it gets a copy.
+	return { data: new Uint8Array(bytes).buffer }
 })
 
+function withAddress(layer) {
+	if (!layer.loadTile) return layer
+	tileLoaders.set(layer.id, layer.loadTile)
+	return {
+		...layer,
+		tiles: `${PROTOCOL}://${encodeURIComponent(layer.id)}/{z}/{x}/{y}`,
+	}
+}
+
 function fullStyle({ scene, theme, layers }) {
+	const style = groundStyle(theme)
 	tileLoaders.clear()
-	const addressed = layers.map((layer) => {
-		if (!layer.loadTile) return layer
-		tileLoaders.set(layer.id, layer.loadTile)
-		return {
-			...layer,
-			tiles: `${PROTOCOL}://${encodeURIComponent(layer.id)}/{z}/{x}/{y}`,
-		}
-	})
-	const style = baseStyle({ theme, layers: addressed })
+	for (const layer of layers) {
+		const { id, source, styleLayers } = drawLayer(withAddress(layer), theme)
+		style.sources[id] = source
+		style.layers.push(...styleLayers)
+	}
 	for (const name of SHAPE_NAMES) {
 		style.sources[name] = {
 			type: 'geojson',

@@ -1,9 +1,7 @@
 import { wrapLongitude } from '@core/geo/sphere'
-import { Marker, Polygon, Polyline } from 'react-native-maps'
-import { StyleSheet, View } from 'react-native'
-import { IMPORTED_LOOK } from './imported-look'
+import { Polygon, Polyline } from 'react-native-maps'
 
-const POINT_SIZE = 12
+import { IMPORTED_LOOK } from './imported-look'
 
 export const coordinateOf = ([lon, lat]) => ({
 	latitude: lat,
@@ -64,18 +62,8 @@ export function overlaysOf(geometry, properties, key) {
 				/>
 			)
 		}
-		if (type === 'Point') {
-			return (
-				<Marker
-					key={`${key}/${i}/point`}
-					coordinate={coordinateOf(coordinates)}
-				>
-					<View
-						style={[styles.point, { backgroundColor: look['icon-color'] }]}
-					/>
-				</Marker>
-			)
-		}
+		// Points are pins, which the scene thins out.
+		if (type === 'Point') return null
 		const [outer, ...holes] = coordinates.map((ring) => ring.map(coordinateOf))
 		return (
 			<Polygon
@@ -88,11 +76,3 @@ export function overlaysOf(geometry, properties, key) {
 		)
 	})
 }
-
-const styles = StyleSheet.create({
-	point: {
-		width: POINT_SIZE,
-		height: POINT_SIZE,
-		borderRadius: POINT_SIZE / 2,
-	},
-})

@@ -5,8 +5,9 @@ import { BORDERS, LAND } from './world-outline'
 
 // No layer here draws text or icons: those are pins, so the style needs no glyphs or sprites.
 
-/** An invisible layer. The grid goes beneath it, and the user's map layers above. */
+// Invisible layers. The user's map layers go between the two.
 export const ABOVE_GRID = 'above-grid'
+export const BELOW_SCENE = 'below-scene'
 
 const isType = (...types) => [
 	'match',
@@ -47,14 +48,18 @@ function groundLayers(colors) {
 			source: 'borders',
 			paint: { 'line-color': colors.border, 'line-opacity': byZoom(1, 0) },
 		},
-		{ id: ABOVE_GRID, type: 'background', layout: { visibility: 'none' } },
+		...[ABOVE_GRID, BELOW_SCENE].map((id) => ({
+			id,
+			type: 'background',
+			layout: { visibility: 'none' },
+		})),
 	]
 }
 
-function tileSource({ type, url, tiles, tileSize, minZoom, maxZoom, bbox }) {
+function tileSource({ type, tiles, tileSize, minZoom, maxZoom, bbox }) {
 	return {
 		type,
-		...(url ? { url } : { tiles: [tiles] }),
+		tiles: [tiles],
 		...(type === 'raster' && { tileSize }),
 		minzoom: minZoom,
 		maxzoom: maxZoom,
@@ -93,7 +98,7 @@ function featureLayers(base, look) {
 			filter: isType('Point'),
 			paint: {
 				'circle-color': look('icon-color'),
-				'circle-radius': base['source-layer'] ? 3 : 6,
+				'circle-radius': base['source-layer'] ? 3 : 4.5,
 			},
 		},
 	]
@@ -147,29 +152,26 @@ const DRAWERS = {
 	],
 }
 
-/** The ground and the user's map layers, for MapLibre on Android and in a browser. */
-export function baseStyle({ theme, layers }) {
-	const colors = MAP_COLORS[theme]
-	const style = {
-		version: 8,
-		sources: {
-			land: { type: 'geojson', data: LAND },
-			borders: { type: 'geojson', data: BORDERS },
-		},
-		layers: groundLayers(colors),
-	}
-	for (const layer of layers) {
-		const id = `layer/${layer.id}`
-		const [source, drawn] = DRAWERS[layer.type](
-			layer,
-			{ id, source: id },
-			colors,
-		)
-		style.sources[id] = source
-		style.layers.push(...drawn)
-	}
-	return style
+/** One of the user's map layers, as `{ id, source, styleLayers }`. */
+export function drawLayer(layer, theme) {
+	const id = `layer/${layer.id}`
+	const [source, styleLayers] = DRAWERS[layer.type](
+		layer,
+		{ id, source: id },
+		MAP_COLORS[theme],
+	)
+	return { id, source, styleLayers }
 }
+
+/** What lies beneath everything, for MapLibre on Android and in a browser. */
+export const groundStyle = (theme) => ({
+	version: 8,
+	sources: {
+		land: { type: 'geojson', data: LAND },
+		borders: { type: 'geojson', data: BORDERS },
+	},
+	layers: groundLayers(MAP_COLORS[theme]),
+})
 
 /** The style layers that draw one of the scene's shapes from the source of that name. */
 export function shapeLayers(name, theme) {
