@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
 import { ChatNotifications } from '@/features/chat/ChatNotifications'
+import { MapServices } from '@/features/map/MapServices'
 import { VoiceSession } from '@/features/talk/VoiceSession'
 import { onNotificationOpened } from '@/platform/notifications'
 
@@ -14,6 +15,7 @@ export function AppServices() {
 		<>
 			<NotificationTaps />
 			<ChatNotifications />
+			<MapServices />
 			<VoiceSession />
 		</>
 	)

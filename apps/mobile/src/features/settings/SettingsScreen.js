@@ -8,6 +8,7 @@ import Zap from 'lucide-react-native/icons/zap'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
+import { MapSettings } from '@/features/map/MapSettings'
 import { space } from '@/theme'
 import { Column, Row, Screen, Section, Segmented, showError, Text } from '@/ui'
 import { confirmAndClear } from './confirm-and-clear'
@@ -38,6 +39,7 @@ export function SettingsScreen() {
 					label="Trail length, in minutes"
 					options={TRAILS}
 				/>
+				<MapSettings />
 				<LinkRow icon={Layers} title="Map layers" route="layers" />
 			</Section>
 			<Section title="Chat">
