@@ -101,9 +101,9 @@ export async function memoryMesh(options = {}) {
 	const meshes = []
 	const lines = []
 
-	/** Starts node `index`, or restarts it. */
+	/** Starts node `index`, after a power cut if it was running. */
 	function start(index, identity) {
-		meshes[index]?.close()
+		meshes[index]?.powerOff()
 		const name = `node-${index}`
 		const hash = createHash('sha256').update(`${seed} ${name}`).digest('hex')
 		const scope = new Scope(clock)
@@ -123,6 +123,10 @@ export async function memoryMesh(options = {}) {
 			scope.close()
 			neighbours.close()
 			transport.close()
+		}
+		mesh.powerOff = () => {
+			transport.close()
+			mesh.close()
 		}
 		return (meshes[index] = mesh)
 	}

@@ -13,6 +13,7 @@ const CHANNELS = [
 	'replication',
 	'bulk',
 	'roaming',
+	'goodbye',
 ]
 
 export function channelNumber(name) {

@@ -23,6 +23,20 @@ export class Dialler {
 		this.#start(target)
 	}
 
+	/** An address that was given for good stays. */
+	remove(address) {
+		const target = this.#targets.get(address)
+		if (!target || target.until === Infinity) return
+		this.#targets.delete(address)
+		this.#stop(target)
+	}
+
+	wants(nodeId) {
+		return [...this.#targets.values()].some(
+			(target) => target.nodeId === nodeId,
+		)
+	}
+
 	/** Call when a link ends. */
 	redial() {
 		for (const target of this.#targets.values()) this.#start(target)
@@ -45,10 +59,7 @@ export class Dialler {
 
 	#try(target) {
 		const { clock, send, isLinked } = this.#options
-		if (clock.monotonic() > target.until) {
-			this.#targets.delete(target.address)
-			return this.#stop(target)
-		}
+		if (clock.monotonic() > target.until) return this.remove(target.address)
 		if (isLinked(target.nodeId)) return this.#stop(target)
 		send(target.call.datagram, target.address)
 		const retryMs = ++target.tries < FIRST_TRIES ? FIRST_RETRY_MS : RETRY_MS
@@ -60,7 +71,7 @@ export class Dialler {
 
 	#stop(target) {
 		target.cancel?.()
-		target.call.end()
+		target.call?.end()
 		target.call = undefined
 	}
 }

@@ -23,8 +23,8 @@ export class Handshakes {
 	#noise
 	#ownId
 	#calls = new Set()
-	/** Answered but unproven, by address: an initiation alone could be a replay. */
-	#pending = new Map()
+	/** Answered but unproven: an initiation alone could be a replay. One address may have several. */
+	#pending = []
 	#replies = { second: 0, count: 0 }
 
 	constructor(options) {
@@ -54,17 +54,18 @@ export class Handshakes {
 
 	/** The first sealed datagram proves that the caller is really there. */
 	confirm(datagram, address) {
-		const pending = this.#pending.get(address)
-		const opened = pending?.session.open(datagram)
-		if (!opened) return undefined
-		this.#pending.delete(address)
-		return { nodeId: pending.nodeId, session: pending.session, opened }
+		for (const [index, pending] of this.#pending.entries()) {
+			const opened =
+				pending.address === address && pending.session.open(datagram)
+			if (!opened) continue
+			this.#pending.splice(index, 1)
+			return { nodeId: pending.nodeId, session: pending.session, opened }
+		}
+		return undefined
 	}
 
 	abandon(nodeId) {
-		for (const [address, pending] of this.#pending) {
-			if (pending.nodeId === nodeId) this.#pending.delete(address)
-		}
+		this.#pending = this.#pending.filter((pending) => pending.nodeId !== nodeId)
 	}
 
 	#onInitiation(body, address) {
@@ -77,10 +78,12 @@ export class Handshakes {
 			if (message.length > 0) send(answer(OTHER_MESH, keys.tag), address)
 			return
 		}
-		const earlier = this.#pending.get(address)
-		if (earlier && areUint8ArraysEqual(earlier.message, message)) {
-			return send(earlier.reply, address)
-		}
+		const earlier = this.#pending.find(
+			(pending) =>
+				pending.address === address &&
+				areUint8ArraysEqual(pending.message, message),
+		)
+		if (earlier) return send(earlier.reply, address)
 		const initiation = attempt(() => this.#noise.readInitiation(message))
 		if (!initiation || !this.#mayReply()) return
 		const nodeId = readNodeId(initiation.payload)
@@ -92,11 +95,8 @@ export class Handshakes {
 		if (!made) return
 		const reply = answer(REPLY, made.message)
 		const session = new Session({ crypto, ...made })
-		this.#pending.delete(address)
-		this.#pending.set(address, { message, reply, session, nodeId })
-		if (this.#pending.size > MAX_PENDING) {
-			this.#pending.delete(this.#pending.keys().next().value)
-		}
+		this.#pending.push({ address, message, reply, session, nodeId })
+		if (this.#pending.length > MAX_PENDING) this.#pending.shift()
 		send(reply, address)
 	}
 

@@ -13,7 +13,7 @@ export async function createMesh(context) {
 	const addresses = () => phoneAddresses(options)
 	const parts = assembleMesh({ ...context, transport, addresses })
 	const { mesh, neighbours, graph } = parts
-	rememberNodes({ ...context, graph, nodeId: mesh.nodeId })
+	const knownNodes = rememberNodes({ ...context, graph, nodeId: mesh.nodeId })
 	for (const peer of options.peers ?? []) mesh.addPeer(peer)
 	const discovery = options.discovery
 		? startDiscovery({ ...context, ...parts, meshPort: transport.port })
@@ -22,6 +22,7 @@ export async function createMesh(context) {
 	return Object.assign(mesh, {
 		port: transport.port,
 		async close() {
+			knownNodes.close()
 			neighbours.close()
 			await discovery?.close()
 			await transport.close()

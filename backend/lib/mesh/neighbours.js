@@ -1,4 +1,5 @@
 import EventEmitter from 'eventemitter3'
+import { channelNumber } from './channels.js'
 import { Dialler } from './dialler.js'
 import { Handshakes } from './handshakes.js'
 import { Link } from './link/link.js'
@@ -11,6 +12,12 @@ const CROWDING = 1.75
 const MAX_PROBE_MS = 7000
 /** The called side probes only when the caller's probes stop. */
 const CALLED_SIDE_SLACK = 1.15
+/** Spares the neighbour its wait. If this is lost, the silence tells it. */
+const GOODBYE = {
+	channel: channelNumber('goodbye'),
+	bytes: new Uint8Array(),
+	lane: 'voice',
+}
 
 /**
  * The links to other nodes. Emits 'up' and 'down' (id), 'message' (message, id),
@@ -76,8 +83,20 @@ export class Neighbours extends EventEmitter {
 		this.#dialler.add(address, options)
 	}
 
+	/** Stops calling a discovered address. With `hangUp`, also ends the link that this made. */
+	release(address, { nodeId, hangUp }) {
+		this.#dialler.remove(address)
+		const neighbour = this.get(nodeId)
+		if (!hangUp || !neighbour?.isCaller || this.#dialler.wants(nodeId)) return
+		neighbour.link.send(GOODBYE)
+		this.#drop(neighbour)
+	}
+
 	close() {
-		for (const { link } of this.#byId.values()) link.close()
+		for (const { link } of this.#byId.values()) {
+			link.send(GOODBYE)
+			link.close()
+		}
 		this.#byId.clear()
 		this.#byAddress.clear()
 	}
@@ -108,8 +127,12 @@ export class Neighbours extends EventEmitter {
 	#open({ nodeId, address, session, isCaller }) {
 		const previous = this.#byAddress.get(address)
 		if (previous) this.#drop(previous)
-		const neighbour = { nodeId, address, session, isUp: false }
+		const neighbour = { nodeId, address, session, isCaller, isUp: false }
 		const slack = isCaller ? 1 : CALLED_SIDE_SLACK
+		const onDead = () => {
+			this.#drop(neighbour)
+			this.#dialler.redial()
+		}
 		neighbour.link = new Link({
 			clock: this.#clock,
 			session,
@@ -118,16 +141,16 @@ export class Neighbours extends EventEmitter {
 					this.#transport.send(datagram, address)
 					this.emit('sent', datagram, frames)
 				},
-				deliver: (message) => this.emit('message', message, nodeId),
+				deliver: (message) => {
+					if (message.channel === GOODBYE.channel) onDead()
+					else this.emit('message', message, nodeId)
+				},
 				probing: () => ({
 					intervalMs: this.probeIntervalMs * slack,
 					neighbours: this.#byId.size,
 				}),
 				onHeard: () => this.#onHeard(neighbour),
-				onDead: () => {
-					this.#drop(neighbour)
-					this.#dialler.redial()
-				},
+				onDead,
 			},
 		})
 		this.#byId.set(nodeId, neighbour)
@@ -137,6 +160,7 @@ export class Neighbours extends EventEmitter {
 	}
 
 	#drop({ nodeId, address, link, isUp }) {
+		if (this.#byId.get(nodeId)?.link !== link) return
 		link.close()
 		this.#byId.delete(nodeId)
 		this.#byAddress.delete(address)

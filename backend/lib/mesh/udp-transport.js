@@ -3,6 +3,7 @@ import { lookup } from 'node:dns'
 import { once } from 'node:events'
 import { isIP, isIPv4, isIPv6 } from 'node:net'
 import { UserError } from '../../../src/errors.js'
+import { causeOf } from '../disk.js'
 import { joinAddress, splitAddress } from './address.js'
 
 /** Holds what arrives while the node waits for its disk. */
@@ -40,12 +41,11 @@ export async function createUdpTransport({ host = '0.0.0.0', port }) {
 		await listening
 	} catch (error) {
 		socket.close()
-		const cause =
-			error.code === 'EADDRINUSE' ? 'it is already in use' : error.message
 		throw new UserError(
-			'mesh_port',
-			`Cannot open mesh port ${port} (UDP): ${cause}`,
-			{ cause: error },
+			'cannot_listen',
+			error.code === 'EADDRINUSE'
+				? `Mesh port ${port} is in use. Stop what is using it, or choose another with --mesh-port`
+				: `Cannot listen on ${host}:${port} (UDP): ${causeOf(error)}`,
 		)
 	}
 	// An unreachable neighbour looks like loss, which the links already handle.

@@ -1,5 +1,4 @@
 import { createSocket } from 'node:dgram'
-import { once } from 'node:events'
 import { createBatctl } from '../../batctl/index.js'
 import { advertise } from './advertise.js'
 import { NeighbourFinder } from './neighbour-finder.js'
@@ -13,13 +12,15 @@ export function startDiscovery(parts) {
 	const { options, log, identity, neighbours } = parts
 	const networks = () => ownNetworks(options.host)
 	const socket = createSocket({ type: 'udp4', reuseAddr: true })
+	let isOpen = true
 	const finder = new NeighbourFinder({
 		...parts,
 		nodeId: identity.nodeId,
-		batctl: options.batctl ?? createBatctl(),
+		batctl: createBatctl(),
 		networks,
 		// A network that is down now gets the next beacon.
-		send: (bytes, to) => socket.send(bytes, BEACON_PORT, to, () => {}),
+		send: (bytes, to) =>
+			isOpen && socket.send(bytes, BEACON_PORT, to, () => {}),
 		onOtherMesh: (address) => neighbours.emit('other-mesh', address),
 	})
 	socket.on('message', (bytes, { address }) => finder.receive(bytes, address))
@@ -28,19 +29,15 @@ export function startDiscovery(parts) {
 			`Other nodes cannot be discovered, so name them with --peer: ${error.message}`,
 		),
 	)
-	socket.bind(BEACON_PORT)
-	once(socket, 'listening').then(
-		() => {
-			socket.setBroadcast(true)
-			return finder.start()
-		},
-		() => {},
-	)
-
+	socket.bind(BEACON_PORT, () => {
+		socket.setBroadcast(true)
+		finder.start()
+	})
 	const advertisement = advertise({ ...parts, port: options.port, networks })
 
 	return {
 		async close() {
+			isOpen = false
 			socket.close()
 			await advertisement.close()
 		},

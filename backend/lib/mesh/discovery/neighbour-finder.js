@@ -1,3 +1,4 @@
+import { reuseReading } from '../../batctl/reuse-reading.js'
 import { joinAddress } from '../address.js'
 import { decodeBeacon, encodeBeacon } from './beacon.js'
 
@@ -15,41 +16,47 @@ const FAR_GRACE_MS = 10_000
  */
 export class NeighbourFinder {
 	#options
-	#inRange = []
-	#radios = []
+	#radiosInRange
+	#ownRadios
 	#unreachableSince = new Map()
 
 	/** `networks()` lists { address, broadcast }, and `send(bytes, broadcast)` sends to one. */
 	constructor(options) {
 		this.#options = options
+		const { clock, batctl } = options
+		this.#ownRadios = reuseReading(clock, () => batctl.radios())
+		this.#radiosInRange = reuseReading(clock, () => batctl.neighbours())
 	}
 
-	async start() {
+	start() {
 		const { clock } = this.#options
-		await this.#askBatctl()
-		for (const delayMs of FIRST_BEACONS_MS) {
-			clock.after(delayMs, () => this.#announce())
-		}
-		clock.every(BEACON_EVERY_MS, async () => {
-			await this.#askBatctl()
-			this.#announce()
-		})
+		const announce = () => this.#announce()
+		for (const delayMs of FIRST_BEACONS_MS) clock.after(delayMs, announce)
+		clock.every(BEACON_EVERY_MS, announce)
 	}
 
-	receive(bytes, host) {
+	async receive(bytes, host) {
 		const { keys, nodeId, neighbours, onOtherMesh } = this.#options
 		const beacon = decodeBeacon(keys, bytes, host)
 		if (beacon?.isOtherMesh) return onOtherMesh(joinAddress(host, 0))
 		if (!beacon) return
 		const address = joinAddress(host, beacon.port)
-		if (beacon.nodeId === nodeId) {
-			// From another host it is a copy of this node, which a brief call makes known.
-			if (!this.#isOwn(host)) neighbours.dial(address, { keepMs: 1000 })
-		} else if (this.#isInRange(beacon)) {
-			neighbours.dial(address, { nodeId: beacon.nodeId, keepMs: KEEP_MS })
-		} else if (this.#staysUnreachable(beacon.nodeId)) {
+		if (beacon.nodeId !== nodeId) return this.#consider(beacon, address)
+		// From another host it is a copy of this node, which a brief call makes known.
+		if (!this.#isOwn(host)) neighbours.dial(address, { keepMs: 1000 })
+	}
+
+	async #consider({ nodeId, radios }, address) {
+		const { neighbours, graph } = this.#options
+		if (await this.#isInRange(radios)) {
+			neighbours.dial(address, { nodeId, keepMs: KEEP_MS })
+		} else if (this.#staysUnreachable(nodeId)) {
 			// The radios in between run no node of ours, so batman-adv must carry the link.
-			neighbours.dial(address, { nodeId: beacon.nodeId, keepMs: FAR_GRACE_MS })
+			neighbours.dial(address, { nodeId, keepMs: FAR_GRACE_MS })
+		} else {
+			// A link that batman-adv carries over other nodes would use their air twice.
+			const hangUp = graph.routes.hasDetour(nodeId)
+			neighbours.release(address, { nodeId, hangUp })
 		}
 	}
 
@@ -57,9 +64,10 @@ export class NeighbourFinder {
 		return this.#options.networks().some(({ address }) => address === host)
 	}
 
-	#isInRange({ radios }) {
-		if (radios.length === 0 || this.#radios.length === 0) return true
-		return radios.some((mac) => this.#inRange.includes(mac))
+	async #isInRange(radios) {
+		if (radios.length === 0 || !(await this.#ownRadios())?.length) return true
+		const inRange = (await this.#radiosInRange()) ?? []
+		return inRange.some(({ mac }) => radios.includes(mac))
 	}
 
 	#staysUnreachable(id) {
@@ -71,20 +79,11 @@ export class NeighbourFinder {
 		return now - this.#unreachableSince.get(id) >= FAR_GRACE_MS
 	}
 
-	async #askBatctl() {
-		const { batctl } = this.#options
-		const [radios = [], inRange = []] = await Promise.all([
-			batctl.radios(),
-			batctl.neighbours(),
-		])
-		this.#radios = radios
-		this.#inRange = inRange.map(({ mac }) => mac)
-	}
-
-	#announce() {
+	async #announce() {
 		const { keys, nodeId, meshPort, networks, send } = this.#options
+		const radios = (await this.#ownRadios()) ?? []
 		for (const { address: host, broadcast } of networks()) {
-			const beacon = { host, nodeId, port: meshPort, radios: this.#radios }
+			const beacon = { host, nodeId, port: meshPort, radios }
 			send(encodeBeacon(keys, beacon), broadcast)
 		}
 	}

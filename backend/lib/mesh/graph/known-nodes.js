@@ -48,4 +48,5 @@ export function rememberNodes({ db, clock, log, graph, nodeId }) {
 		})
 	})
 	clock.every(SAVE_EVERY_MS, save)
+	return { close: save }
 }

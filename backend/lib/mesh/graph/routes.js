@@ -54,6 +54,14 @@ export class Routes {
 		return this.#edges.get(from)?.has(to) ?? false
 	}
 
+	/** Whether a neighbour could also be reached without its direct link. */
+	hasDetour(id) {
+		const own = new Map(this.#edges.get(this.#ownId))
+		own.delete(id)
+		const edges = new Map(this.#edges).set(this.#ownId, own)
+		return shortestPaths(edges, this.#ownId, () => 1).has(id)
+	}
+
 	nextHop(id) {
 		if (!this.#hops.has(id)) return undefined
 		return this.#tree(id).get(this.#ownId).parent

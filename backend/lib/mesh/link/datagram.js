@@ -21,7 +21,7 @@ const IS_PART = 0x80
 const LONG_LENGTH = 0x80
 const low = (number) => number % 2 ** FIELD_BITS
 
-export const frameBytes = ({ length, hasId, isPart }) =>
+export const frameBytes = (length, hasId, isPart) =>
 	(length < LONG_LENGTH ? 2 : 3) + (hasId ? 2 : 0) + (isPart ? 6 : 0) + length
 
 export function encodeDatagram({ wantsAck, loss, ack, frames }) {

@@ -135,14 +135,16 @@ export class Link {
 		// A new link is probed faster until its loss is known, where there is air to spare.
 		const isLearning = !this.#receiver.isLossKnown && neighbours <= 2
 		const waitMs = isLearning ? PROBE_RETRY_MS : intervalMs
-		return this.#liveness.confirmedAt + waitMs
+		// Speech measures the link by itself.
+		const talkEndsAt = isLearning ? this.#scheduler.talkEndsAt : 0
+		return Math.max(this.#liveness.confirmedAt + waitMs, talkEndsAt)
 	}
 
 	#isGaugeDue(now) {
 		return (
 			this.#inFlight.largestAcked > 0 &&
 			!this.#liveness.isWaiting &&
-			!this.#scheduler.isTalking(now) &&
+			now >= this.#scheduler.talkEndsAt &&
 			now >= this.#path.pacer.freeAt &&
 			this.#path.gauge.isDue(now, this.#host.probing())
 		)

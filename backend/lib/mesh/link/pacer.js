@@ -118,10 +118,14 @@ export class Pacer {
 		// The least of a round, since jitter only ever adds.
 		round.queueMs = Math.min(round.queueMs, queueMs)
 		const elapsed = arrivedAt - round.arrivedAt
-		if (elapsed < ROUND_MS) return
+		const bytes = sentBytes - round.sentBytes
+		// Far below a fast link's limit, a few datagrams without a queue are proof enough.
+		const isClear =
+			this.#growth === 1 && queueMs < NO_QUEUE_MS && bytes > 2 * FULL_DATAGRAM
+		if (elapsed < (isClear ? 1 : ROUND_MS)) return
 		this.#round = null
 		// Lost datagrams count as carried: they used the air too.
-		const carried = (sentBytes - round.sentBytes) / elapsed
+		const carried = bytes / elapsed
 		if (round.queueMs > QUEUE_MS) this.#slowDown(carried, queueMs, now)
 		else this.#speedUp(carried, round.queueMs)
 	}

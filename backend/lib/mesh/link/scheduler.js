@@ -2,27 +2,24 @@ import { FRAMES_ROOM } from './datagram.js'
 
 /** Chat and positions may join a backlog this long; behind a longer one they wait and batch. */
 const SHORT_BACKLOG_MS = 20
-/** And they go this often even when voice alone fills the link. */
+/** And a slice of them goes this often even when voice alone fills the link. */
 const MAX_SHORT_WAIT_MS = 250
-/** While someone talks, a bulk datagram may hold the link this long. */
+/** While someone talks, another lane's datagram may hold the link this long. */
 const SLICE_MS = 25
-const MIN_SLICE_BYTES = 256
+const MIN_SLICE_BYTES = 400
 const TALKING_MS = 1000
 
 /** Chooses what a link sends next: voice, then chat and positions, then bulk. */
 export class Scheduler {
 	#queue
 	#path
-	#voiceAt = -Infinity
 	#shortAt = -Infinity
+	/** Until then, more voice is expected. */
+	talkEndsAt = -Infinity
 
 	constructor({ queue, path }) {
 		this.#queue = queue
 		this.#path = path
-	}
-
-	isTalking(now) {
-		return now - this.#voiceAt < TALKING_MS
 	}
 
 	/** When something will next be ready, unless an ack comes first. */
@@ -36,35 +33,39 @@ export class Scheduler {
 
 	/** The pieces for one datagram. With `isLeaving`, one is going anyway and they ride along. */
 	take(now, isLeaving) {
-		const hasVoice = Boolean(this.#peek('voice', now))
-		const mayRide = (hasVoice || isLeaving) && this.#shortAllowedAt() <= now
-		const hasShort = mayRide || this.#shortReadyAt(now) <= now
-		if (hasVoice || hasShort) {
-			const names = hasShort ? ['voice', 'short', 'patient'] : ['voice']
-			const pieces = this.#queue.take(names, FRAMES_ROOM, now)
-			if (hasVoice) this.#voiceAt = now
-			if (pieces.some(({ message }) => message.queue !== 'voice')) {
-				this.#shortAt = now
-			}
-			if (pieces.length > 0) return pieces
+		const pieces = this.#queue.take(['voice'], FRAMES_ROOM, now)
+		if (pieces.length > 0) this.talkEndsAt = now + TALKING_MS
+		const mayRide =
+			(pieces.length > 0 || isLeaving) && this.#shortAllowedAt(now) <= now
+		if (mayRide || this.#shortReadyAt(now) <= now) {
+			const voiceCount = pieces.length
+			this.#queue.take(['short', 'patient'], this.#room(now), now, pieces)
+			if (pieces.length > voiceCount) this.#shortAt = now
 		}
-		const { pacer } = this.#path
+		if (pieces.length > 0) return pieces
 		if (this.#pacedReadyAt(now) <= now) {
-			const slice = Math.max(MIN_SLICE_BYTES, pacer.bytesIn(SLICE_MS))
-			const room = Math.min(FRAMES_ROOM, this.isTalking(now) ? slice : Infinity)
-			return this.#queue.take(['long', 'bulk'], room, now)
+			return this.#queue.take(['long', 'bulk'], this.#room(now), now)
 		}
-		if (this.hasPaced(now) || this.#peek('short', now)) pacer.noteLimited(now)
-		return []
+		if (this.hasPaced(now) || this.#peek('short', now)) {
+			this.#path.pacer.noteLimited(now)
+		}
+		return pieces
+	}
+
+	#room(now) {
+		if (now >= this.talkEndsAt) return FRAMES_ROOM
+		const slice = this.#path.pacer.bytesIn(SLICE_MS)
+		return Math.min(FRAMES_ROOM, Math.max(MIN_SLICE_BYTES, slice))
 	}
 
 	#peek(name, now) {
 		return this.#queue.peek(name, now)
 	}
 
-	#shortAllowedAt() {
+	#shortAllowedAt(now) {
 		const { pacer, windowUse } = this.#path
 		const pacedAt = windowUse < 2 ? pacer.freeAt - SHORT_BACKLOG_MS : Infinity
+		if (now >= this.talkEndsAt) return pacedAt
 		return Math.min(pacedAt, this.#shortAt + MAX_SHORT_WAIT_MS)
 	}
 
@@ -72,7 +73,7 @@ export class Scheduler {
 		const dueAt = this.#peek('short', now)
 			? now
 			: (this.#peek('patient', now)?.message.dueAt ?? Infinity)
-		return Math.max(dueAt, this.#shortAllowedAt())
+		return Math.max(dueAt, this.#shortAllowedAt(now))
 	}
 
 	#pacedReadyAt(now) {

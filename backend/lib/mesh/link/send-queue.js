@@ -1,10 +1,10 @@
 import { LANES, MAX_LANE_BYTES, MAX_UNRELIABLE_BYTES } from '../limits.js'
-import { frameBytes } from './datagram.js'
+import { frameBytes, FRAMES_ROOM } from './datagram.js'
 import { ID_WINDOW } from './reassembly.js'
 
 /** A smaller part is not worth its header. */
 const MIN_PART_BYTES = 64
-const PART_HEADER_BYTES = frameBytes({ length: 255, hasId: 1, isPart: 1 }) - 255
+const PART_HEADER_BYTES = frameBytes(FRAMES_ROOM, true, true) - FRAMES_ROOM
 /** Counts towards a lane's limit, so that empty messages have one too. */
 const BOOKKEEPING_BYTES = 64
 
@@ -20,8 +20,7 @@ const isPart = ({ message, length }) => length < message.bytes.length
 /** A whole routed message needs no id: the router drops its repeats. */
 const hasId = (piece) =>
 	piece.message.reliable && (!piece.message.routed || isPart(piece))
-const sizeOf = (piece) =>
-	frameBytes({ ...piece, hasId: hasId(piece), isPart: isPart(piece) })
+const sizeOf = (piece) => frameBytes(piece.length, hasId(piece), isPart(piece))
 
 export function toFrame(piece) {
 	const { message, offset, length } = piece
@@ -47,28 +46,30 @@ export class SendQueue {
 	add(fields, now) {
 		const { bytes, lane, replaces, waitMs = 0, expiresMs = Infinity } = fields
 		if (this.#laneBytes[lane] >= MAX_LANE_BYTES) return Promise.resolve(false)
+		const older = this.#replaceable.get(replaces)
+		const turn = older && !older.hasLeft ? older.dueAt : Infinity
+		const queueName = queueFor(fields)
 		const message = {
-			...fields,
-			queue: queueFor(fields),
-			dueAt: now + waitMs,
+			channel: fields.channel,
+			routed: fields.routed,
+			reliable: fields.reliable,
+			bytes,
+			lane,
+			replaces,
+			queue: queueName,
+			dueAt: Math.min(turn, queueName === 'patient' ? now + waitMs : now),
 			expiresAt: now + expiresMs,
 			unacked: bytes.length,
 		}
-		if (replaces !== undefined) {
-			const older = this.#replaceable.get(replaces)
-			if (older) {
-				message.dueAt = Math.min(message.dueAt, older.dueAt)
-				this.#settle(older, false)
-			}
-			this.#replaceable.set(replaces, message)
-		}
+		if (older) this.#settle(older, false)
+		if (replaces !== undefined) this.#replaceable.set(replaces, message)
 		this.#unsettled.add(message)
 		this.#count(message, 1)
+		// Ordered by when they are due, so a replacement keeps the turn of what it replaced.
 		const queue = this.#queues[message.queue]
-		const before =
-			message.queue === 'patient'
-				? queue.findLastIndex((other) => other.message.dueAt <= message.dueAt)
-				: queue.length - 1
+		const before = queue.findLastIndex(
+			(other) => other.wasSent || other.message.dueAt <= message.dueAt,
+		)
 		queue.splice(before + 1, 0, { message, offset: 0, length: bytes.length })
 		return new Promise((resolve) => (message.resolve = resolve))
 	}
@@ -87,9 +88,9 @@ export class SendQueue {
 		return undefined
 	}
 
-	/** Takes from the named queues, in order, what fits in `room` bytes. */
-	take(names, room, now) {
-		const pieces = []
+	/** Adds to `pieces` from the named queues, in order, until they fill `limit` bytes. */
+	take(names, limit, now, pieces = []) {
+		let room = pieces.reduce((left, piece) => left - sizeOf(piece), limit)
 		for (const name of names) {
 			for (let piece; (piece = this.peek(name, now));) {
 				if (sizeOf(piece) <= room) this.#queues[name].shift()
@@ -99,6 +100,7 @@ export class SendQueue {
 				else break
 				room -= sizeOf(piece)
 				pieces.push(piece)
+				piece.message.hasLeft = true
 				if (hasId(piece)) piece.message.id ??= ++this.#lastId
 				if (!piece.message.reliable) this.#settle(piece.message, true)
 			}
