@@ -5,16 +5,18 @@ import {
 	MAX_TEXT_LENGTH,
 } from './fields.js'
 
-/** Never half of an emoji, which could not go into a URL. */
-export const shorten = (text, length = MAX_TEXT_LENGTH) =>
-	text.slice(0, length).replace(/[\ud800-\udbff]$/, '')
+/** Text from a file as a short label. Never half an emoji, which could not go into a URL. */
+export const oneLine = (text, length = MAX_TEXT_LENGTH) =>
+	text
+		.replace(/[\s\p{Cc}]+/gu, ' ')
+		.trim()
+		.slice(0, length)
+		.replace(/[\ud800-\udbff]$/, '')
 
 /** People know a map by its file's name. The name inside is often "My Map". */
 export const nameOfFile = (fileName) =>
-	shorten(
-		fileName.replace(/\.(mbtiles|km[lz])$/i, '').trim(),
-		MAX_NAME_LENGTH,
-	) || 'Imported map'
+	oneLine(fileName.replace(/\.(mbtiles|km[lz])$/i, ''), MAX_NAME_LENGTH) ||
+	'Imported map'
 
 /** A layer that is yet to be read or downloaded. */
 export const newLayer = (crypto, fields) => ({
@@ -48,13 +50,15 @@ export const readyFields = (summary) => ({
 	maxZoom: summary.maxZoom,
 	tileSize: summary.tileSize ?? 0,
 	ranges: summary.ranges ?? [],
-	vectorLayers: (summary.vectorLayers ?? []).map((name) => shorten(name)),
+	vectorLayers: (summary.vectorLayers ?? []).filter(
+		(name) => name.length <= MAX_NAME_LENGTH,
+	),
 	attribution: summary.attribution,
 	skipped: summary.skipped
 		.slice(0, MAX_SKIPPED_LISTED)
 		.map(({ item, reason }) => ({
-			item: shorten(item),
-			reason: shorten(reason),
+			item: oneLine(item),
+			reason: oneLine(reason),
 		})),
 	skippedCount: summary.skipped.length,
 })

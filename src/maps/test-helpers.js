@@ -101,3 +101,9 @@ export const pickedFile = (path) => ({
 	size: statSync(path).size,
 	path,
 })
+
+/** Bytes as the importer takes a file that is no database. */
+export const memoryFile = (bytes) => ({
+	size: bytes.length,
+	read: async (length) => bytes.subarray(0, length),
+})

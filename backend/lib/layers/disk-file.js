@@ -1,9 +1,20 @@
+import { existsSync } from 'node:fs'
 import { open, stat } from 'node:fs/promises'
 import Database from 'better-sqlite3'
 
-/** Opens an .mbtiles as the importer expects a database. */
-export function openTileDatabase(path, { writable = false } = {}) {
-	const db = new Database(path, { readonly: !writable, fileMustExist: true })
+/** Opens someone else's database, and leaves it and its folder as they were. */
+export function openUntouched(path) {
+	// Opened read-only, a file in WAL mode gets two more beside it, which only a writer clears up.
+	const readonly = ['-wal', '-journal'].some((end) => existsSync(path + end))
+	const db = new Database(path, { readonly, fileMustExist: true })
+	db.pragma('query_only = ON')
+	return db
+}
+
+function openTileDatabase(path, { writable = false } = {}) {
+	const db = writable
+		? new Database(path, { fileMustExist: true })
+		: openUntouched(path)
 	try {
 		// A copy left in WAL mode would grow two more files beside it whenever it is read.
 		if (writable) db.pragma('journal_mode = DELETE')

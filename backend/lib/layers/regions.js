@@ -1,7 +1,7 @@
 import { UserError } from '../../../src/errors.js'
 import { CONFIRM_ABOVE_BYTES, KIND_LABELS } from '../../../src/maps/fields.js'
 import { formatSize } from '../../../src/maps/format-size.js'
-import { newLayer, shorten } from '../../../src/maps/layer-record.js'
+import { newLayer, oneLine } from '../../../src/maps/layer-record.js'
 import { rangesOfBox } from '../../../src/maps/tile-grid.js'
 import { noSuchLayer } from './library.js'
 import { runOffThread } from './off-thread.js'
@@ -117,7 +117,7 @@ export class Regions {
 		const cause = known ? error.message : `The node failed: ${error.message}`
 		const layer = this.#library.get(id)
 		// Not saved, since the disk may be the cause. After a restart it is simply tried again.
-		this.#library.show({ ...layer, state: 'error', error: shorten(cause) })
+		this.#library.show({ ...layer, state: 'error', error: oneLine(cause) })
 	}
 
 	async #checkSize(region, signal) {

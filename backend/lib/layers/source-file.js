@@ -1,7 +1,7 @@
 import { basename } from 'node:path'
-import Database from 'better-sqlite3'
 import { UserError } from '../../../src/errors.js'
 import { flipRow } from '../../../src/maps/tile-grid.js'
+import { openUntouched } from './disk-file.js'
 import { openTileWriter } from './tile-writer.js'
 
 const IN_RANGE = `FROM tiles WHERE zoom_level = :zoom AND length(tile_data) > 0
@@ -20,7 +20,7 @@ const boundsOf = ({ zoom, left, top, right, bottom }) => ({
 function withSource(path, use) {
 	let db
 	try {
-		db = new Database(path, { readonly: true, fileMustExist: true })
+		db = openUntouched(path)
 		return use(db)
 	} catch (error) {
 		if (error instanceof UserError) throw error

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { basename, join, resolve } from 'node:path'
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
+import JSON5 from 'json5'
 import * as v from 'valibot'
 import { UserError } from '../../../src/errors.js'
 import { REGION_KINDS } from '../../../src/maps/fields.js'
@@ -70,15 +71,13 @@ const withPlainKeys = (_, value) =>
 const faulty = (message) =>
 	new UserError('bad_source', `${SOURCES_FILE} on the node ${message}`)
 
+/** JSON5, since the file is typed by hand, with comments and spare commas. */
 function parse(bytes) {
 	const json = legacyHookDecode(bytes)
 	try {
-		return JSON.parse(json.trim() ? json : '{}', withPlainKeys)
+		return JSON5.parse(json.trim() ? json : '{}', withPlainKeys)
 	} catch (error) {
-		// The parser's message quotes the file, which may hold a provider's key.
-		const at = /position (\d+)/.exec(error.message)?.[1]
-		const line = at && ` at line ${json.slice(0, at).split('\n').length}`
-		throw faulty(`is not valid JSON${line ?? ''}`)
+		throw faulty(`is not valid JSON at line ${error.lineNumber}`)
 	}
 }
 

@@ -2,6 +2,8 @@ import { imageDimensionsFromData } from 'image-dimensions'
 import { base64ToUint8Array } from 'uint8array-extras'
 import { boxOfPoints, encloseBoxes } from '../boxes.js'
 import { damagedMap } from '../damaged.js'
+import { MAX_NAME_LENGTH } from '../fields.js'
+import { oneLine } from '../layer-record.js'
 import { clamp } from '../tile-grid.js'
 import { positionsOf, readShape, shapesOf, Skip } from './kml-geometry.js'
 import { readPlacement, readRegion, stackOverlays } from './kml-overlay.js'
@@ -24,10 +26,8 @@ const NEVER_DRAWN = new Map([
 	['tour', 'tours are not played'],
 ])
 const EVERY_ZOOM = { minZoom: 0, maxZoom: null }
-const MAX_NAME_LENGTH = 80
 
-const nameOf = (element) =>
-	textAt(element, 'name').replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH)
+const nameOf = (element) => oneLine(textAt(element, 'name'), MAX_NAME_LENGTH)
 const hrefOfLink = (link) =>
 	textAt(link, 'link', 'href') || textAt(link, 'url', 'href')
 const linksIn = (element) =>

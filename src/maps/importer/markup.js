@@ -1,16 +1,16 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { Parser } from 'htmlparser2'
+import { oneLine } from '../layer-record.js'
 import { MAX_NESTING } from './limits.js'
 
 const DECLARED_ENCODING =
 	/^\s*<\?xml[^>]*encoding\s*=\s*["']((?:iso-8859|windows)-\d+)/i
-const MAX_TEXT_LENGTH = 300
 
 /** One short line of text from what may be HTML, as attributions usually are. */
 export function plainText(html = '') {
 	let text = ''
 	new Parser({ ontext: (part) => (text += part) }).end(html)
-	return text.replace(/\s+/g, ' ').trim().slice(0, MAX_TEXT_LENGTH)
+	return oneLine(text)
 }
 
 function decode(bytes) {
