@@ -1,13 +1,16 @@
 import { InvalidArgumentError } from 'commander'
 import { splitAddress } from '../../backend/lib/mesh/address.js'
-import { hostAndPortOf, parseAddress } from '../../src/link/address.js'
+import {
+	hostAndPortOf,
+	isLoopback,
+	parseAddress,
+} from '../../src/link/address.js'
 import { wholeNumber } from '../options.js'
 
 const GPSD = { host: '127.0.0.1', port: 2947 }
 /** Where TAK clients share their positions when they have no server. */
 const TAK = { host: '239.2.3.1', port: 6969 }
 const MESHTASTIC_TCP_PORT = 4403
-const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i
 const SERIAL_DEVICE = /^(\.{0,2}\/|COM\d+$)/i
 
 const hostAndPort = (defaultPort) => (typed) => {
@@ -52,7 +55,7 @@ export function addHardwareOptions(command) {
 
 /** A node on loopback is a trial, and touches only the hardware that it is given. */
 export function hardwareAddresses({ host, gpsd, lora, tak, takPort }) {
-	const isTrial = LOOPBACK.test(host)
+	const isTrial = isLoopback(host)
 	const takAddress = tak ?? (isTrial ? undefined : TAK)
 	return {
 		gpsd: gpsd ?? (isTrial ? undefined : GPSD),

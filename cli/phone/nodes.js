@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import * as v from 'valibot'
 import { UserError } from '../../src/errors.js'
-import { PING_TIMEOUT_MS } from '../../src/nodes/events.js'
 import { settingFields } from '../../src/nodes/settings.js'
 import { TEXTS } from '../../src/texts.js'
+
+const LIST_WAIT_MS = 1000
 
 const nodeName = v.pipe(
 	v.string('Name the node, as in "node":"ridge"'),
@@ -39,9 +40,10 @@ export function attach({ client, print }) {
 		print('nodes', { nodes: nodes.map(printable) }),
 	)
 
-	/** A command given at start-up comes before the node list does. */
+	/** A command given at start-up comes before the node list does, or while the mesh still forms. */
 	async function find(typed, isReady = Boolean) {
-		const deadline = performance.now() + PING_TIMEOUT_MS - 500
+		await client.link.outcome()
+		const deadline = performance.now() + LIST_WAIT_MS
 		while (!isReady(pick(listed(), typed)) && performance.now() < deadline) {
 			await sleep(20)
 		}

@@ -3,23 +3,22 @@ import { needsKey } from '../../../src/nodes/settings.js'
 import { BridgeKey } from './bridge-key.js'
 import { LoraBridge } from './lora/lora-bridge.js'
 import { NodeSettings } from './node-settings.js'
-import { createPhoneClocks } from './phone-clocks.js'
 import { TakBridge } from './tak/tak-bridge.js'
+import { createTeamTime } from './team-time.js'
 
 /**
  * Follows the team's node settings, and runs the TAK and LoRa bridges by them.
  * They reach only `options.tak` and `options.lora`. `events` emits 'change'.
  */
 export async function createBridges(context) {
-	const { clock, envelopes, hardware, log, team } = context
+	const { envelopes, log, team } = context
 	const events = new EventEmitter()
 	const onChange = () => events.emit('change')
 	const settings = new NodeSettings(context)
 	const key = new BridgeKey(context)
-	const phoneClocks = createPhoneClocks(context)
-	const now = () => hardware.gpsTime() ?? phoneClocks.median() ?? clock.now()
+	const now = createTeamTime(context)
 	const tak = new TakBridge({ context, now, onChange })
-	const lora = new LoraBridge({ context, phoneClocks, onChange })
+	const lora = new LoraBridge({ context, now, onChange })
 
 	function follow(rows) {
 		const grants = settings.take(rows)

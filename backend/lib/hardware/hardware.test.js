@@ -105,7 +105,7 @@ test('a source that hangs or throws turns unknown, and delays no other', async (
 		async () => (hangingReads++ ? new Promise(() => {}) : { rssiDbm: -60 }),
 		async () => assert.fail('no such device'),
 		async () => ({ batteryPct: batteryPct-- }),
-	]
+	].map((read) => ({ read }))
 	const hardware = await createHardware({
 		clock,
 		options: { hardware: () => ({ sources }) },

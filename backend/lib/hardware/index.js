@@ -1,8 +1,8 @@
 import EventEmitter from 'eventemitter3'
 
 const POLL_MS = 5000
-/** A source that has not answered for this long is unknown again. */
-const READING_LIFE_MS = 4 * POLL_MS
+/** A source that has missed this many polls is unknown again. */
+const MISSED_POLLS = 3
 
 const UNKNOWN = Object.freeze({
 	gps: null,
@@ -18,14 +18,17 @@ const UNKNOWN = Object.freeze({
 })
 
 /**
- * Polls the sources that `options.hardware(context)` gives, each on its own, so
+ * Polls the sources `{ read, everyMs? }` that `options.hardware(context)` gives, each on its own, so
  * one that hangs delays nothing else. Without that option every reading is null.
  */
 export async function createHardware(context) {
 	const { clock, options } = context
 	const hardware = options.hardware?.(context) ?? { sources: [] }
 	const events = new EventEmitter()
-	const sources = hardware.sources.map((read) => ({ read }))
+	const sources = hardware.sources.map((source) => ({
+		everyMs: POLL_MS,
+		...source,
+	}))
 
 	async function poll(source) {
 		if (source.busy) return
@@ -36,10 +39,13 @@ export async function createHardware(context) {
 		events.emit('reading')
 	}
 
-	if (sources.length > 0) {
-		sources.forEach(poll)
-		clock.every(POLL_MS, () => sources.forEach(poll))
+	for (const source of sources) {
+		poll(source)
+		clock.every(source.everyMs, () => poll(source))
 	}
+
+	const isFresh = ({ readAt, everyMs }) =>
+		clock.monotonic() - readAt < MISSED_POLLS * everyMs
 
 	return {
 		events,
@@ -47,9 +53,7 @@ export async function createHardware(context) {
 		readings: () =>
 			Object.assign(
 				{ ...UNKNOWN },
-				...sources
-					.filter(({ readAt }) => clock.monotonic() - readAt < READING_LIFE_MS)
-					.map(({ values }) => values),
+				...sources.filter(isFresh).map(({ values }) => values),
 			),
 		/** Wall time by the GPS, or undefined without a fix. */
 		gpsTime: () => hardware.gpsTime?.(),

@@ -23,6 +23,8 @@ export function linksOf({ nodes, links }) {
 	return [...pairs.values()]
 }
 
+const withoutAges = (list) => list.map(({ silentMs, ageMs, ...rest }) => rest)
+
 /** Sends phones a list when they are admitted, and again when more than its ages has changed. */
 export class Snapshot {
 	#options
@@ -33,8 +35,14 @@ export class Snapshot {
 	constructor(options) {
 		const { phones, name, take } = (this.#options = options)
 		phones.on('admitted', (phone) => {
-			this.#sent = undefined
-			phone.send(name, { [name]: take() })
+			const list = take()
+			phone.send(name, { [name]: list })
+			if (phones.list().length === 1) this.#sent = withoutAges(list)
+			else if (!isDeepStrictEqual(withoutAges(list), this.#sent)) {
+				// The phones now hold different lists, so the next one goes to all.
+				this.#sent = undefined
+				this.refresh()
+			}
 		})
 	}
 
@@ -44,7 +52,7 @@ export class Snapshot {
 		this.#due = this.#resting
 		if (this.#resting || phones.list().length === 0) return
 		const list = take()
-		const content = list.map(({ silentMs, ageMs, ...rest }) => rest)
+		const content = withoutAges(list)
 		if (isDeepStrictEqual(content, this.#sent)) return
 		this.#sent = content
 		phones.broadcast(name, { [name]: list })

@@ -5,9 +5,9 @@ import { guestId } from '../../../../src/positions/report.js'
 import { countCharacters } from '../../../../src/profile/characters.js'
 import { MAX_CALLSIGN_CHARACTERS } from '../../../../src/profile/fields.js'
 import { sealEnvelope } from '../../../../src/protocol/envelope.js'
+import { cleanCallsign } from '../../positions/guests.js'
 import { createGuestGate } from '../guest-gate.js'
 
-const cleanCallsign = (name) => name.trim()
 /** None of the team's colours, and dark enough for white text. */
 const HANDHELD_COLOR = '#7A5230'
 

@@ -26,7 +26,7 @@ function planFor({ loraProtocol, privacyMode }, keys) {
 /** Runs the node's LoRa radio as its settings say, and carries texts and positions across. */
 export class LoraBridge {
 	#context
-	#phoneClocks
+	#now
 	#onChange
 	#handhelds
 	#queue
@@ -40,9 +40,9 @@ export class LoraBridge {
 	#dropped = 0
 	#unsent = 0
 
-	constructor({ context, phoneClocks, onChange }) {
+	constructor({ context, now, onChange }) {
 		this.#context = context
-		this.#phoneClocks = phoneClocks
+		this.#now = now
 		this.#onChange = onChange
 		this.#handhelds = createHandhelds(context)
 		this.#queue = new TextQueue({
@@ -50,7 +50,9 @@ export class LoraBridge {
 			radio: () => this.#settledRadio,
 			onGivenUp: () => this.#unsent++,
 		})
-		context.envelopes.on('added', (rows) => this.#queueMarked(rows))
+		context.envelopes.on('added', (rows, source) =>
+			this.#queueMarked(rows, source),
+		)
 	}
 
 	status() {
@@ -140,18 +142,21 @@ export class LoraBridge {
 		})
 	}
 
-	#queueMarked(rows) {
+	#queueMarked(rows, source) {
 		const { crypto, options } = this.#context
 		const { plan, keys } = this.#wanted
 		if (!plan?.transmit || !options.lora) return
-		for (const { kind, keyId, sender, bytes } of rows) {
+		for (const { kind, keyId, bytes } of rows) {
 			if (kind !== 'lora_text' || keyId !== keys.keyId) continue
 			const body = openEnvelope(crypto, keys, bytes)
 			const { success, output: message } = v.safeParse(messageBody, body)
 			if (!success || message.handheld) continue
-			// By the sender's own clock, so a wrong one does no harm.
-			const sendersTime = message.sentAt && this.#phoneClocks.of(sender)
-			this.#queue.add(message, sendersTime ? sendersTime - message.sentAt : 0)
+			// Catch-up may bring texts that are days old, and only their date tells.
+			const isLive = source !== 'repair'
+			this.#queue.add(
+				message,
+				isLive ? 0 : Math.abs(this.#now() - message.sentAt),
+			)
 		}
 	}
 }

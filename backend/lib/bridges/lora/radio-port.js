@@ -13,6 +13,8 @@ export async function openRadioPort(address, { onData, onClose }) {
 		? new (await import('serialport')).SerialPort({
 				path: address.path,
 				baudRate: BAUD_RATE,
+				// Dropping DTR on close would reset an ESP32 radio at every redial.
+				hupcl: false,
 			})
 		: connect({ ...address, noDelay: true })
 

@@ -2,6 +2,8 @@ import * as v from 'valibot'
 import { decodeCotProtobuf, isCotProtobuf } from './cot-protobuf.js'
 import { decodeCotXml } from './cot-xml.js'
 
+export { encodeCotXml } from './cot-xml.js'
+
 /** A friendly "atom": any unit, vehicle or aircraft, as opposed to a marker or a drawing. */
 const FRIENDLY = /^a-f(-|$)/
 /** Clients write 999999, 9999999 or -1 for an unknown error. */

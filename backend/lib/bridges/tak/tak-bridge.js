@@ -5,8 +5,6 @@ import { TEAM_COLORS } from '../../../../src/profile/fields.js'
 import { openEnvelope } from '../../../../src/protocol/envelope.js'
 import { memberBodySchema } from '../../../../src/roster/member-body.js'
 import { createGuestGate } from '../guest-gate.js'
-import { encodeCotXml } from './cot-xml.js'
-import { readCot } from './cot.js'
 import { openTakSocket } from './tak-socket.js'
 
 const RETRY_MS = 10_000
@@ -29,6 +27,7 @@ export class TakBridge {
 	#uidPrefix
 	#wanted = false
 	#keys = null
+	#cot
 	#socket
 	#opening = false
 	#failed = false
@@ -99,6 +98,8 @@ export class TakBridge {
 		this.#closeSocket()
 		this.#opening = true
 		try {
+			// Loaded on first use: most nodes never bridge to TAK.
+			this.#cot ??= await import('./cot.js')
 			this.#socket = await openTakSocket({
 				address: options.tak,
 				nodeHost: options.host,
@@ -147,7 +148,7 @@ export class TakBridge {
 		const { deviceId, fix, callsign } = report
 		const member = this.#members.get(deviceId)
 		const time = this.#now() - fixAgeMs
-		const event = encodeCotXml({
+		const event = this.#cot.encodeCotXml({
 			...fix,
 			uid: this.#uidPrefix + deviceId,
 			callsign: callsign ?? member?.callsign ?? deviceId.slice(0, 6),
@@ -160,7 +161,7 @@ export class TakBridge {
 	}
 
 	#receive(bytes) {
-		const { unit, garbage } = readCot(bytes)
+		const { unit, garbage } = this.#cot.readCot(bytes)
 		if (garbage) this.#dropped++
 		if (!unit || !this.#keys || unit.uid.startsWith(this.#uidPrefix)) return
 		const { name = unit.uid, ...position } = unit

@@ -5,6 +5,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower'
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
 import { LinkBanner } from '@/features/link/LinkBanner'
+import { usePreference } from '@/features/map/use-preference'
 import { EmptyState, Row, Screen, Section } from '@/ui'
 import { BridgeSettings } from './BridgeSettings'
 import {
@@ -59,6 +60,7 @@ export function NodeScreen() {
 }
 
 function Readings({ node }) {
+	const [format] = usePreference('coordinateFormat')
 	const title = node.online ? 'Readings' : 'Last readings'
 	return (
 		<Section title={node.simulated ? `${title} (simulated)` : title}>
@@ -66,7 +68,7 @@ function Readings({ node }) {
 			<Row title="Battery" value={describeBattery(node)} />
 			<Row
 				title="Position"
-				value={hasPlace(node) ? formatCoordinates(node, 'dd') : UNKNOWN}
+				value={hasPlace(node) ? formatCoordinates(node, format) : UNKNOWN}
 			/>
 			<Row title="Disk" value={describeStorage(node)} />
 			<Row

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
-import { space } from '@/theme'
+import { space, useTheme } from '@/theme'
 import { Row, Section } from '@/ui'
 import { describeLinks } from './throughput'
 import { ThroughputLegend } from './ThroughputLegend'
@@ -15,8 +15,9 @@ const graphHeight = (viewHeight, nodeCount) =>
 	Math.max(300, Math.min(480, viewHeight - 64), 36 * nodeCount)
 
 export function Topology({ nodes }) {
+	const { colors } = useTheme()
 	const reported = useStore(useClient().nodes.store, (state) => state.links)
-	const links = describeLinks(nodes, reported).sort(slowestFirst)
+	const links = describeLinks(nodes, reported, colors).sort(slowestFirst)
 	const [view, setView] = useState()
 
 	return (

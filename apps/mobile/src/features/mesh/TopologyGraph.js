@@ -46,8 +46,8 @@ export function TopologyGraph({ nodes, links, width, height }) {
 						<Line
 							key={link.id}
 							{...{ x1: a.x, y1: a.y, x2: b.x, y2: b.y }}
-							stroke={colors[link.color]}
-							strokeWidth={6}
+							stroke={link.color}
+							strokeWidth={link.width}
 							testID={`link-${link.from.name}-${link.to.name}`}
 						/>
 					)
@@ -102,7 +102,7 @@ function FlowingDots({ path, color }) {
 		<AnimatedPath
 			d={path}
 			stroke={color}
-			strokeWidth={2.5}
+			strokeWidth={2}
 			strokeLinecap="round"
 			strokeDasharray={[2, DOT_SPACING - 2]}
 			animatedProps={moving}

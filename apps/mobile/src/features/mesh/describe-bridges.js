@@ -23,7 +23,7 @@ const LORA = {
 	searching: () =>
 		fault(
 			'Not in effect: no answer from the radio',
-			'Check its cable, and that it runs this protocol.',
+			'A radio restarts after a change. If this stays, check its cable and its protocol.',
 		),
 	not_silent: () =>
 		fault(

@@ -27,13 +27,15 @@ export function useHealthOverlay(enabled) {
 				color: node.online ? colors.primary : colors.muted,
 				...placeOf(node),
 			})),
-			links: describeLinks(placed, links).map(({ id, from, to, ...link }) => ({
-				id,
-				from: placeOf(from),
-				to: placeOf(to),
-				color: colors[link.color],
-				label: link.label,
-			})),
+			links: describeLinks(placed, links, colors).map(
+				({ id, from, to, ...link }) => ({
+					id,
+					from: placeOf(from),
+					to: placeOf(to),
+					color: link.color,
+					label: link.label,
+				}),
+			),
 		}
 	}, [nodes, links, colors])
 }
