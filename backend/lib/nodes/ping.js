@@ -6,6 +6,8 @@ const ECHO = 1
 const PROBE_BYTES = 4
 /** Twenty probes give the quality in steps of 5%. */
 const PROBES = 20
+/** While none has come back there are more, so a bad path is not taken for a dead one. */
+const MAX_PROBES = 100
 const PROBE_GAP_MS = 25
 /** Leaves the pong time to reach the phone. */
 const GIVE_UP_MS = PING_TIMEOUT_MS - 1000
@@ -40,7 +42,8 @@ export function createPing({ mesh, clock }) {
 
 			function tick() {
 				const now = clock.monotonic()
-				if (sentAt.length < PROBES) {
+				const wanted = trips.size > 0 ? PROBES : MAX_PROBES
+				if (sentAt.length < wanted && now - startedAt < GIVE_UP_MS) {
 					const probe = Uint8Array.of(PROBE, number >> 8, number, sentAt.length)
 					sentAt.push(now)
 					mesh.sendTo(nodeId, 'ping', probe, ONCE)
@@ -58,7 +61,7 @@ export function createPing({ mesh, clock }) {
 				running.delete(nodeId)
 				resolve({
 					rttMs: median([...trips.values()]) ?? null,
-					qualityPct: (100 * trips.size) / PROBES,
+					qualityPct: Math.round((100 * trips.size) / sentAt.length),
 				})
 			}
 
@@ -66,7 +69,7 @@ export function createPing({ mesh, clock }) {
 			onEcho.set(key, (probe) => {
 				if (probe >= sentAt.length || trips.has(probe)) return
 				trips.set(probe, clock.monotonic() - sentAt[probe])
-				if (trips.size === PROBES) finish()
+				if (trips.size >= Math.max(PROBES, sentAt.length)) finish()
 			})
 		})
 

@@ -33,6 +33,14 @@ test('the quality is the share of probes that came back, with no retries to hide
 	assert.ok(Math.abs(total / 20 - 100 * 0.9 ** 4) < 7, `${total / 20}%`)
 })
 
+test('a path that loses nine probes in ten still answers', async () => {
+	const { pingFarthest } = await setUp({ size: 4, conditions: { loss: 0.3 } })
+	for (let count = 0; count < 20; count++) {
+		const { qualityPct } = await pingFarthest()
+		assert.ok(qualityPct > 0 && qualityPct < 50, `${qualityPct}%`)
+	}
+})
+
 test('a link that has just died gives no round trip, in time for the 5 s', async () => {
 	const { pingFarthest, link } = await setUp()
 	link(1, 2).cut()

@@ -6,7 +6,7 @@ import { LOW_BATTERY_PCT } from '../../../src/nodes/status.js'
 const WORTH_TELLING = {
 	batteryPct: 2,
 	batteryVolts: 0.25,
-	rssiDbm: 4,
+	rssiDbm: 6,
 	storageFreeMb: 50,
 }
 const MOVED_METRES = 25

@@ -16,6 +16,8 @@ const PUBLIC_CHANNEL = {
 const GET_CONTACT_BY_KEY = 30
 /** Where firmware 9 and later says, in its device info, that it relays. */
 const RELAY_FLAG_OFFSET = 80
+/** Code, slot, name and key. */
+const CHANNEL_INFO_BYTES = 1 + 1 + 32 + 16
 const FIRST_PUSH_CODE = 0x80
 const MAX_MEMBERS = 1000
 /** The library prints frames that it does not know, so it is given only these. */
@@ -50,6 +52,12 @@ class Codec extends Connection {
 	decode(frame) {
 		const [code] = frame
 		if (!DECODED.has(code)) return { code, frame }
+		if (
+			code === ResponseCodes.ChannelInfo &&
+			frame.length !== CHANNEL_INFO_BYTES
+		) {
+			throw new Error('Not a channel')
+		}
 		this.onFrameReceived(frame)
 		return { code, ...this.#fields }
 	}

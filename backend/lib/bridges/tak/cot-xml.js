@@ -1,43 +1,45 @@
-import {
-	DOMImplementation,
-	DOMParser,
-	onErrorStopParsing,
-	XMLSerializer,
-} from '@xmldom/xmldom'
+import { DOMImplementation, XMLSerializer } from '@xmldom/xmldom'
+import { SaxesParser } from 'saxes'
 
 /** What Cursor-on-Target writes for a height or an error that is not known. */
 const UNKNOWN = 9999999
 const NOT_ALLOWED_IN_XML =
 	/[^\t\n\r\x20-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu
 
-const child = (element, name) =>
-	Array.from(element?.childNodes ?? []).find((node) => node.nodeName === name)
+const numberOf = (text) => (text?.trim() ? Number(text) : undefined)
 
-function numberAttribute(element, name) {
-	const text = element?.getAttribute(name)?.trim()
-	return text ? Number(text) : undefined
+/** Each element's attributes, by its path from the root. */
+function attributesByPath(xml) {
+	const found = new Map()
+	const path = []
+	const parser = new SaxesParser({ position: false })
+	parser.on('opentag', ({ name, attributes }) => {
+		path.push(name)
+		found.set(path.join('/'), attributes)
+	})
+	parser.on('closetag', () => path.pop())
+	parser.write(xml).close()
+	return found
 }
 
 /** The fields of an <event> that the bridge reads. Throws if the bytes are no such document. */
 export function decodeCotXml(bytes) {
-	const event = new DOMParser({ onError: onErrorStopParsing }).parseFromString(
-		// Senders written in C may end the datagram with a NUL.
-		new TextDecoder().decode(bytes).replaceAll('\0', '').trim(),
-		'text/xml',
-	).documentElement
-	if (event.nodeName !== 'event') throw new Error('Not an <event>')
-	const point = child(event, 'point')
-	const detail = child(event, 'detail')
+	// Senders written in C may end the datagram with a NUL.
+	const xml = new TextDecoder().decode(bytes).replaceAll('\0', '').trim()
+	const elements = attributesByPath(xml)
+	if (!elements.has('event')) throw new Error('Not an <event>')
+	const { uid, type, time, stale } = elements.get('event')
+	const point = elements.get('event/point')
 	return {
-		uid: event.getAttribute('uid'),
-		type: event.getAttribute('type'),
-		time: Date.parse(event.getAttribute('time')),
-		stale: Date.parse(event.getAttribute('stale')),
-		lat: numberAttribute(point, 'lat'),
-		lon: numberAttribute(point, 'lon'),
-		ce: numberAttribute(point, 'ce'),
-		callsign: child(detail, 'contact')?.getAttribute('callsign'),
-		course: numberAttribute(child(detail, 'track'), 'course'),
+		uid,
+		type,
+		time: Date.parse(time),
+		stale: Date.parse(stale),
+		lat: numberOf(point?.lat),
+		lon: numberOf(point?.lon),
+		ce: numberOf(point?.ce),
+		callsign: elements.get('event/detail/contact')?.callsign,
+		course: numberOf(elements.get('event/detail/track')?.course),
 	}
 }
 
