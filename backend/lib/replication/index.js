@@ -49,13 +49,13 @@ export async function createReplication(context) {
 		if (log.has(entries)) return
 		// The next hop need not wait for this node's disk.
 		const skipped = pusher.relay(neighbour, message)
-		const { after } = log.receive({ ...entries, age: 0 })
+		const { after } = log.receive({ ...entries, age: 0 }, 'mesh')
 		for (const id of skipped) comparer.announce(after.id, id)
 		if (after.top > after.length) noteGap(after.id, neighbour)
 	}
 
 	function receivePage(neighbour, { entries, age }) {
-		const { before, after } = log.receive({ ...entries, age })
+		const { before, after } = log.receive({ ...entries, age }, 'repair')
 		if (after.length > before.length) announce(after, neighbour)
 		fetcher.progress(neighbour, after)
 	}

@@ -88,7 +88,7 @@ export class EnvelopeLog extends EventEmitter {
 	}
 
 	/** Stores a run of another node's segment. Returns the segment before and after. */
-	receive({ segment: id, position, envelopes, age }) {
+	receive({ segment: id, position, envelopes, age }, source) {
 		const before = this.#segments.get(id)
 		if (position + envelopes.length <= before.length) {
 			return { before, after: before }
@@ -109,7 +109,7 @@ export class EnvelopeLog extends EventEmitter {
 			}
 			return this.#segments.extend(segment, this.positions(segment), age)
 		})
-		if (rows.length) this.emit('added', rows, 'mesh')
+		if (rows.length) this.emit('added', rows, source)
 		return { before, after }
 	}
 

@@ -1,7 +1,10 @@
 import { EventEmitter } from 'eventemitter3'
 import { History } from './history.js'
 
-/** Sealed envelopes in the order that they reached this node. Emits 'added' (rows, source). */
+/**
+ * Sealed envelopes in the order that they reached this node. Emits 'added' (rows, source), where
+ * the source is what `add` was given, 'mesh' for a push, or 'repair' for what was fetched later.
+ */
 class EnvelopeStore extends EventEmitter {
 	constructor(context) {
 		super()
