@@ -37,11 +37,11 @@ export class FrameStore {
 		return true
 	}
 
-	/** When a frame below the newest was made, judged by the next one here if it is missing. */
+	/** When a frame was made or will be, judged by the next one here, or else by the newest. */
 	madeAt(index) {
-		let later = Math.max(index, this.oldest)
-		while (!this.#frames.has(later)) later++
-		return this.#frames.get(later).madeAt - (later - index) * BLOCK_MS
+		let known = Math.min(Math.max(index, this.oldest), this.newest)
+		while (!this.#frames.has(known)) known++
+		return this.#frames.get(known).madeAt + (index - known) * BLOCK_MS
 	}
 
 	/** The gaps in what was made after `since`. The talker's name is wanted at any age. */

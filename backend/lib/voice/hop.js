@@ -2,15 +2,16 @@ import { MAX_OPUS_BYTES } from './packets.js'
 import {
 	PACKET_OVERHEAD_BYTES,
 	budgetKbps,
-	copyOffsets,
+	copiesFor,
 } from './repair-policy.js'
 
 /** What may be saved up, or overdrawn, to mend one bad moment. */
-const BURST_BYTES = 2500
+const BURST_BYTES = 4000
 /** Leaves room in a datagram for the claim, and for the longest callsign beside two frames. */
 const FRAME_BYTES_PER_PACKET = 1000
 /** The name comes round every second, for a neighbour whose asking never gets through. */
 const NAME_EVERY = 16
+const DEAF_FROM = 0.5
 
 /** At most: a callsign takes up to three bytes for each code unit. */
 const sizeOf = ({ body }) =>
@@ -37,12 +38,12 @@ export class Hop {
 	forward(fresh, link) {
 		const { newest } = this.#frames
 		const wanted = new Set(fresh)
-		const offsets = copyOffsets(link)
 		this.#earn(link)
 		if (fresh.includes(newest) && this.#credit > 0) {
 			const affordable = Math.ceil(this.#credit / MAX_OPUS_BYTES)
-			for (const back of offsets.slice(0, affordable)) wanted.add(newest - back)
-			if (offsets.length > 1 && newest % NAME_EVERY === 0) wanted.add(0)
+			const copies = Math.min(affordable, copiesFor(link))
+			for (let back = 1; back <= copies; back++) wanted.add(newest - back)
+			if (link.lossIn > DEAF_FROM && newest % NAME_EVERY === 0) wanted.add(0)
 		}
 		this.#transmit(wanted)
 	}

@@ -1,4 +1,7 @@
-import { MIN_MARGIN_MS } from '../../../src/voice/limits.js'
+import { MAX_BLOCKS, MIN_MARGIN_MS } from '../../../src/voice/limits.js'
+
+/** A missing frame is waited for well into the phone's own margin. */
+const GRACE_MS = MIN_MARGIN_MS / 2
 
 /**
  * Decodes a far talker's frames in order. A block goes out as soon as it can, with
@@ -21,24 +24,33 @@ export class Playout {
 
 	/** With `flush`, nothing more is waited for. */
 	advance({ flush = false } = {}) {
-		const { frames } = this.#relay
+		const { frames, isLossy } = this.#relay
 		this.#cancelWait?.()
 		this.#next ??= this.#firstPlayable()
-		for (; this.#next <= frames.newest; this.#next++) {
+		// Where silence is likely a fade, one concealed block softens its edge. Elsewhere it is
+		// the talker's phone running late, and the speech is still to come.
+		const last =
+			frames.newest + (isLossy && !flush && frames.newest > 0 ? 1 : 0)
+		for (; this.#next <= Math.min(last, MAX_BLOCKS + 1); this.#next++) {
 			if (this.#next >= frames.endIndex) return this.#audience.end()
 			const opus = frames.get(this.#next)?.body
 			const waitMs = this.#waitMs(this.#next)
-			if (!opus && waitMs > 0 && !flush) {
-				this.#cancelWait = this.#clock.after(waitMs, () => this.advance())
+			const patienceMs = waitMs + GRACE_MS
+			if (!opus && patienceMs > 0 && !flush) {
+				this.#cancelWait = this.#clock.after(patienceMs, () => this.advance())
 				return
 			}
-			if (!opus) this.#relay.widenWindow()
-			// Speech is worth playing late. A stand-in for it is not.
-			const isWanted = opus || waitMs > -MIN_MARGIN_MS
-			if (!isWanted || this.#audience.isEmpty) continue
-			const samples = opus ? this.#codec.decode(opus) : this.#codec.conceal()
-			this.#audience.play({ index: this.#next, samples, waitMs })
+			this.#play(opus, waitMs)
 		}
+	}
+
+	#play(opus, waitMs) {
+		if (!opus) this.#relay.widenWindow()
+		// Speech is worth playing late. A stand-in for it is not.
+		const isWanted = opus || waitMs > -MIN_MARGIN_MS
+		if (!isWanted || this.#next > MAX_BLOCKS || this.#audience.isEmpty) return
+		const samples = opus ? this.#codec.decode(opus) : this.#codec.conceal()
+		this.#audience.play({ index: this.#next, samples, waitMs })
 	}
 
 	/** A node that joins late starts with what is being said now. */

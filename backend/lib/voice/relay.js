@@ -1,13 +1,9 @@
 import { BLOCK_MS } from '../../../src/voice/limits.js'
+import { Asker } from './asker.js'
 import { FrameStore } from './frame-store.js'
 import { Hop } from './hop.js'
 import { MAX_ASKED, encodeAsk, encodeFrames } from './packets.js'
-import {
-	DIRECT_PATH,
-	askEveryMs,
-	extendPath,
-	repairWindowMs,
-} from './repair-policy.js'
+import { DIRECT_PATH, extendPath, repairWindowMs } from './repair-policy.js'
 
 const SEND_OPTIONS = { lane: 'voice', reliable: false }
 /** No later packet will show that the last one was lost, so it is sent again. */
@@ -28,19 +24,27 @@ export class Relay {
 	#hops = new Map()
 	#path = DIRECT_PATH
 	#upstream
-	#upstreamLacks = []
-	#askedAt = new Map()
-	#cancelAsk
+	#asker
 
 	constructor({ claim, mesh, clock }) {
 		this.#claim = claim
 		this.#mesh = mesh
 		this.#clock = clock
+		this.#asker = new Asker({
+			clock,
+			frames: this.frames,
+			missing: () => this.#missing(),
+			send: ({ id }, asked) => this.#sendTo(id, encodeAsk({ claim, asked })),
+		})
 	}
 
 	/** How long after it was made a frame is due at this node's phones. */
 	get windowMs() {
 		return repairWindowMs(this.#path)
+	}
+
+	get isLossy() {
+		return this.#path.isLossy
 	}
 
 	/** The links on which this node passes the transmission on. */
@@ -75,9 +79,9 @@ export class Relay {
 			delayMs: this.#upstream ? this.#path.delayMs : delayMs,
 		}
 		this.#upstream = link.id
-		this.#upstreamLacks = lacking
 		if (fresh.length > 0) this.#forward(fresh)
-		this.#ask()
+		const hasAdvanced = fresh.includes(this.frames.newest)
+		this.#asker.update({ link, lacking, hasAdvanced })
 		return fresh.length > 0
 	}
 
@@ -112,25 +116,6 @@ export class Relay {
 		const widestMs = repairWindowMs({ ...this.#path, isLossy: true })
 		const missing = this.frames.missing(this.#clock.monotonic() - widestMs)
 		return missing.slice(0, MAX_ASKED)
-	}
-
-	#ask() {
-		this.#cancelAsk?.()
-		const link = this.#mesh.neighbour(this.#upstream)
-		const asked = this.#missing().filter(
-			(index) => !this.#upstreamLacks.includes(index),
-		)
-		if (!link || asked.length === 0) return
-
-		const now = this.#clock.monotonic()
-		const dueAt = (index) =>
-			(this.#askedAt.get(index) ?? -Infinity) + askEveryMs(link)
-		if (asked.some((index) => dueAt(index) <= now + 1)) {
-			this.#askedAt = new Map(asked.map((index) => [index, now]))
-			this.#sendTo(link.id, encodeAsk({ claim: this.#claim, asked }))
-		}
-		const waitMs = Math.min(...asked.map(dueAt)) - now
-		this.#cancelAsk = this.#clock.after(waitMs, () => this.#ask())
 	}
 
 	#hopTo({ id }) {

@@ -1,14 +1,16 @@
 import { BLOCK_MS } from '../../../src/voice/limits.js'
 
 /** What is left of 450 ms from mouth to ear after the block, the codec and the phone's margin. */
-const REPAIR_BUDGET_MS = 305
+const REPAIR_BUDGET_MS = 315
 /** Time for one repeat of a rare loss, which only the next packet reveals. */
 const CLEAN_WINDOW_MS = BLOCK_MS + 10
 const LOSSY_FROM = 0.02
 /** Copies are added until no more frames than this stay missing. */
-const GOOD_ENOUGH = 0.003
-/** Which earlier frames ride along. The second skips one, since losses come in runs. */
-const COPY_OFFSETS = [1, 3]
+const GOOD_ENOUGH = 0.03
+/** Any more would not fit the budget. */
+const MAX_COPIES = 3
+/** When more asks than this bring nothing, their airtime does more good as copies. */
+const ASKING_WASTES_FROM = 0.8
 
 /** Headers of a datagram on the air, and our own seal. */
 export const PACKET_OVERHEAD_BYTES = 144
@@ -17,51 +19,57 @@ const clamp = (value, min, max) => Math.max(min, Math.min(max, value))
 
 export const DIRECT_PATH = Object.freeze({ isLossy: false, delayMs: 0 })
 
+export const isLossy = (link) => link.lossIn >= LOSSY_FROM
+
 export const extendPath = (path, link) => ({
-	isLossy: path.isLossy || link.lossIn >= LOSSY_FROM,
+	isLossy: path.isLossy || isLossy(link),
 	delayMs: path.delayMs + link.rttMs / 2,
 })
 
 /** How long a frame may be held up on its way and still be played. */
-export function repairWindowMs({ isLossy, delayMs }) {
-	const clean = CLEAN_WINDOW_MS + delayMs
-	return isLossy ? Math.max(clean, REPAIR_BUDGET_MS - delayMs) : clean
+export function repairWindowMs(path) {
+	const clean = CLEAN_WINDOW_MS + path.delayMs
+	return path.isLossy ? Math.max(clean, REPAIR_BUDGET_MS - path.delayMs) : clean
 }
 
+const askFails = ({ lossOut, lossIn }) => 1 - (1 - lossOut) * (1 - lossIn)
+
 /** How long to wait for a repeat before asking again. */
-export const askEveryMs = (link) => Math.max(25, 1.25 * link.rttMs + 5)
+export function askEveryMs(link) {
+	const leastMs = askFails(link) > ASKING_WASTES_FROM ? 2 * BLOCK_MS : 25
+	return Math.max(leastMs, 1.25 * link.rttMs + 5)
+}
 
 function missingShare(link, copies) {
-	const { lossOut, lossIn, rttMs } = link
+	const { lossOut, rttMs } = link
 	if (lossOut >= 1) return 1
 	const noticedAfterMs = BLOCK_MS / (1 - lossOut)
 	const leftMs = REPAIR_BUDGET_MS - rttMs - noticedAfterMs
 	const asks = Math.max(0, leftMs / askEveryMs(link))
-	const askFails = 1 - (1 - lossOut) * (1 - lossIn)
-	return lossOut ** (1 + copies) * askFails ** asks
+	return lossOut ** (1 + copies) * askFails(link) ** asks
 }
 
-/** The forward error correction for a link: how far back each copy in a packet lies. */
-export function copyOffsets(link) {
-	const enough = COPY_OFFSETS.findIndex(
-		(_, copies) => missingShare(link, copies) <= GOOD_ENOUGH,
-	)
-	return enough < 0 ? COPY_OFFSETS : COPY_OFFSETS.slice(0, enough)
+/** The forward error correction for a link: how many earlier frames ride in each packet. */
+export function copiesFor(link) {
+	let copies = 0
+	while (copies < MAX_COPIES && missingShare(link, copies) > GOOD_ENOUGH)
+		copies++
+	return copies
 }
 
 /** The share of frames that a link would still lose after copies and repeats. */
-export const residualLoss = (link) => missingShare(link, COPY_OFFSETS.length)
+export const residualLoss = (link) => missingShare(link, MAX_COPIES)
 
 /** The air rate, both ways together, that a link's frames, copies and repeats share. */
 export function budgetKbps(link) {
-	const wanted = clamp(50 + 130 * (link.lossOut - 0.35), 50, 72)
+	const wanted = clamp(53 + 200 * (link.lossOut - 0.35), 53, 74)
 	return Math.min(wanted, 0.6 * (link.throughputKbps ?? Infinity))
 }
 
 /** Leaves more of the budget for repair when any first hop needs it. */
 export function opusBitrate(links) {
-	const isStrained = links.some(
-		(link) => link.lossOut > 0.12 || budgetKbps(link) < 40,
-	)
-	return isStrained ? 12_000 : 14_000
+	const loss = Math.max(0, ...links.map((link) => link.lossOut))
+	const budget = Math.min(...links.map(budgetKbps))
+	if (loss > 0.55 || budget < 35) return 9000
+	return loss > 0.12 || budget < 45 ? 11_000 : 14_000
 }
