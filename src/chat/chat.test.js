@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import * as v from 'valibot'
 import { memoryPorts, until, untilLink } from '../../testing/index.js'
 import { systemClock } from '../clock/system-clock.js'
 import { sealEnvelope } from '../protocol/envelope.js'
 import { describeDelivery } from './delivery.js'
-import { encodeMessage } from './message-body.js'
+import { encodeMessage, messageBody } from './message-body.js'
 import { heardMessageId } from './message-ids.js'
 import {
 	connect,
@@ -230,4 +231,20 @@ test('a message stays queued while the node is off, and goes when it is back', a
 
 	await connect(alpha, await node.restart())
 	await untilState(alpha, id, 'sent')
+})
+
+test('a LoRa text carries consent to the public channel only if that was in use when it was written', async (t) => {
+	const alpha = await startChatPhone(t)
+	const publish = t.mock.method(alpha.outbox, 'publish')
+	const radio = { online: true, loraState: 'ready', loraProtocol: 'meshtastic' }
+	for (const privacyMode of ['limited', 'open']) {
+		alpha.nodes.store.setState({ nodes: [{ ...radio, privacyMode }] })
+		await alpha.chat.send('to the handhelds', { lora: true })
+	}
+
+	const bodies = publish.mock.calls.map(({ arguments: [, body] }) => body)
+	assert.deepEqual(
+		bodies.map((body) => v.parse(messageBody, body).open),
+		[false, true],
+	)
 })

@@ -32,7 +32,7 @@ test('any text and callsign come back from a message body as they went in', () =
 		assert.deepEqual(throughWire(messageBody, encodeMessage(message)), {
 			...message,
 			handheld: false,
-			photo: undefined,
+			open: false,
 		})
 	})
 })

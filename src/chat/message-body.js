@@ -44,28 +44,32 @@ export const messageBody = v.pipe(
 		v.optional(
 			v.object({
 				handheld: v.optional(v.boolean(), false),
+				open: v.optional(v.boolean(), false),
 				photo: v.optional(photoPart),
 			}),
 			{},
 		),
 	]),
-	v.transform(([seconds, callsign, color, text, { handheld, photo }]) => ({
+	v.transform(([seconds, callsign, color, text, extras]) => ({
 		sentAt: seconds === null ? null : seconds * 1000,
 		callsign,
 		color: `#${color.toString(16).padStart(6, '0').toUpperCase()}`,
 		text,
-		handheld,
-		photo,
+		...extras,
 	})),
 )
 
-/** An array, with the rare fields in a trailing map, since each byte costs airtime. */
+/**
+ * An array, with the rare fields in a trailing map, since each byte costs airtime. `open` is the
+ * sender's consent to LoRa's public channel, which a node may switch to while the text is queued.
+ */
 export function encodeMessage({
 	sentAt,
 	callsign,
 	color,
 	text,
 	handheld,
+	open,
 	photo,
 }) {
 	const body = [
@@ -75,6 +79,7 @@ export function encodeMessage({
 		text,
 	]
 	if (handheld) body.push({ handheld })
+	else if (open) body.push({ open })
 	else if (photo) body.push({ photo: encodePhoto(photo) })
 	return body
 }

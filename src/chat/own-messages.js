@@ -1,3 +1,4 @@
+import { loraReach } from '../nodes/selectors.js'
 import { preparePhoto } from '../photos/sealed-photo.js'
 import { PhotoUploads } from '../photos/uploads.js'
 import { parseField } from '../profile/fields.js'
@@ -58,7 +59,10 @@ export class OwnMessages {
 	}
 
 	async send(text, { lora = false } = {}) {
+		const { nodes } = this.#context.features
+		const isPublic = lora && loraReach(nodes.store.getState()) === 'open'
 		return this.#post({
+			...(isPublic && { open: true }),
 			kind: 'text',
 			text: parseField(messageField, text),
 			via: lora ? 'lora' : null,
