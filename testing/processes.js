@@ -12,8 +12,12 @@ export const CLI = fileURLToPath(
 )
 
 /** Runs `mesh-team`. `prefix` goes before it, as `ip netns exec NAME` would. */
-export function spawnCli(t, args, { env, prefix = [], onLine } = {}) {
-	const [command, ...rest] = [...prefix, process.execPath, CLI, ...args]
+export function spawnCli(
+	t,
+	args,
+	{ env, prefix = [], cli = CLI, onLine } = {},
+) {
+	const [command, ...rest] = [...prefix, process.execPath, cli, ...args]
 	const child = spawn(command, rest.map(String), {
 		env: { ...process.env, ...env },
 	})
