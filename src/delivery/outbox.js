@@ -86,6 +86,11 @@ export class Outbox extends EventEmitter {
 		return item.failed ? 'failed' : 'queued'
 	}
 
+	/** True while the item waits here, or is still offered to each node. */
+	async isOffered(id) {
+		return this.#entries.has(id) || this.#sent.has(id)
+	}
+
 	hasQueued(kind) {
 		return [...this.#entries.values()].some(({ item }) => item.kind === kind)
 	}

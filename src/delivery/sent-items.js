@@ -36,6 +36,11 @@ export class SentItems {
 		return this.#context.teamData.set(storageKey(item), saved)
 	}
 
+	async has(id) {
+		const item = await this.#context.teamData.get(PREFIX + id)
+		return Boolean(item) && !this.#hasExpired(item)
+	}
+
 	delete(id) {
 		return this.#context.teamData.delete(PREFIX + id)
 	}
