@@ -103,4 +103,18 @@ test('the Mesh tab, on a chain of base, ridge and a node with no hardware', asyn
 		await shows('node-shed', 'Last seen')
 		await shows('mesh-screen', '2 of 3 nodes')
 	})
+
+	await t.test(
+		'the map says that a node is missing, and explains its overlay',
+		async () => {
+			await openTab(page, 'map')
+			await shows('missing-nodes', '2 of 3 nodes')
+			await tap('map-layers')
+			await tap('map-health-switch')
+			await shows(
+				'health-legend',
+				/Good.*Weak.*No GPS, not drawn: 1 of 3 nodes/,
+			)
+		},
+	)
 })

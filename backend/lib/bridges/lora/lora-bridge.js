@@ -151,6 +151,11 @@ export class LoraBridge {
 			const body = openEnvelope(crypto, keys, bytes)
 			const { success, output: message } = v.safeParse(messageBody, body)
 			if (!success || message.handheld) continue
+			if (!plan.privateChannel && !message.open) {
+				// It was marked when only the private channel was in use.
+				this.#unsent++
+				continue
+			}
 			// Catch-up may bring texts that are days old, and only their date tells.
 			const isLive = source !== 'repair'
 			this.#queue.add(

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
+import { encodeMessage } from '../../../../src/chat/message-body.js'
+import { loraReach } from '../../../../src/nodes/selectors.js'
+import { sealEnvelope } from '../../../../src/protocol/envelope.js'
 import {
 	startTestNode,
 	startTestPhone,
@@ -8,7 +11,6 @@ import {
 import { startTestMesh } from '../../../../testing/mesh.js'
 import { MeshcoreRadio } from '../../../../testing/radios/meshcore-radio.js'
 import { MeshtasticRadio } from '../../../../testing/radios/meshtastic-radio.js'
-import { loraReach } from '../../../../src/nodes/selectors.js'
 import { configure, untilListed } from '../test-helpers.js'
 
 const HANDHELD = 0x11223344
@@ -145,6 +147,39 @@ test('switching off, or a new passphrase, silences the radio and takes the teamâ
 	await phone.team.changePassphrase('south valley at dusk')
 	await untilListed(phone, node, { loraState: 'needs_key' })
 	await until(isPutAway)
+})
+
+test('the public channel gets no text that was marked for the private one, or is days old', async (t) => {
+	const radio = await MeshtasticRadio.start(t)
+	const node = await startTestNode(t, { lora: radio.address })
+	const phone = await startTestPhone(t, node)
+	await configure(
+		phone,
+		node,
+		{ loraProtocol: 'meshtastic', privacyMode: 'open' },
+		{ loraState: 'ready' },
+	)
+	const marked = (id, fields) =>
+		sealEnvelope(node.crypto, phone.team.keys, {
+			kind: 'lora_text',
+			id: id.repeat(16),
+			sender: phone.deviceId,
+			body: encodeMessage({
+				callsign: 'Alpha',
+				color: '#000000',
+				text: 'no',
+				...fields,
+			}),
+		})
+	node.envelopes.add([marked('01', { sentAt: Date.now() })])
+	node.envelopes.add(
+		[marked('02', { sentAt: Date.now() - 2e8, open: true })],
+		'repair',
+	)
+	await phone.chat.send('for anyone', { lora: true })
+	await until(() => radio.transmitted.length > 0)
+	assert.deepEqual(radio.transmitted, ['Alpha: for anyone'])
+	assert.equal(node.bridges.status().loraUnsent, 2)
 })
 
 test('a node with no radio says so', async (t) => {

@@ -15,6 +15,10 @@ const MODE_IN_EFFECT = {
 }
 
 const LORA = {
+	off: () => ({
+		text: 'The LoRa bridge is off',
+		detail: 'The radio is given this mode once you choose its protocol.',
+	}),
 	needs_key: () => NEEDS_KEY,
 	applying: () => APPLYING,
 	ready: ({ privacyMode }) => inEffect(MODE_IN_EFFECT[privacyMode]),
@@ -63,7 +67,7 @@ const waiting = ({ name, online }) =>
 		? { text: `Waiting for ${name}…` }
 		: fault('Not in effect yet', `${name} gets this when it is back.`)
 
-/** Each gives the banner that says whether a bridge's settings took effect, or nothing when it is off. */
+/** Each gives the banner that says whether a bridge's settings took effect, if there is one. */
 export const describeLora = (node, awaited) =>
 	'loraProtocol' in awaited || 'privacyMode' in awaited
 		? waiting(node)
