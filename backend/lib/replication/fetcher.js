@@ -50,13 +50,14 @@ export class Fetcher {
 		this.#plan()
 	}
 
-	/** A page of `segment` came from a neighbour and is stored. */
+	/** A page of `segment` came from a neighbour and is stored. Returns whether it ended the fetch. */
 	progress(neighbour, segment, isWhole) {
 		if (this.#stalls.has(neighbour)) this.#watch(neighbour)
-		if (isWhole || segment.length >= this.#fetches.get(segment.id)?.end) {
-			this.#fetches.delete(segment.id)
-			this.#plan()
-		}
+		const isLast =
+			isWhole || segment.length >= this.#fetches.get(segment.id)?.end
+		if (!isLast || !this.#fetches.delete(segment.id)) return false
+		this.#plan()
+		return true
 	}
 
 	/** A neighbour no longer holds what it had offered. */

@@ -34,6 +34,12 @@ export async function createReplication(context) {
 		}
 	}
 
+	function noteProgress(neighbour, segment, isWhole) {
+		const isDone = fetcher.progress(neighbour, segment, isWhole)
+		// The neighbour's disk cap may evict it now.
+		if (isDone) comparer.announce(segment.id, neighbour)
+	}
+
 	/** Wraps a handler that stores. The store has already logged why it refuses. */
 	const unlessFull = (handler) => (neighbour, message) => {
 		try {
@@ -57,7 +63,7 @@ export async function createReplication(context) {
 	function receivePage(neighbour, { entries, age }) {
 		const { before, after } = log.receive({ ...entries, age }, 'repair')
 		if (after.length > before.length) announce(after, neighbour)
-		fetcher.progress(neighbour, after)
+		noteProgress(neighbour, after)
 	}
 
 	function receiveChunk(neighbour, chunk) {
@@ -68,7 +74,7 @@ export async function createReplication(context) {
 			if (before.length === 0 || isWhole) announce(after, neighbour)
 			for (const feeder of feeders.values()) feeder.feed()
 		}
-		fetcher.progress(neighbour, after, isWhole)
+		noteProgress(neighbour, after, isWhole)
 	}
 
 	log.on('written', (entries) => {
