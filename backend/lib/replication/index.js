@@ -7,6 +7,9 @@ import { readHoldings } from './messages.js'
 import { Pusher } from './pusher.js'
 import { watchGaps } from './watch-gaps.js'
 
+/** The disk cap evicts only what a neighbour is known to hold, which a busy node must not wait to learn. */
+const CONFIRM_EVERY_BYTES = 128 * 1024
+
 /** Keeps every node's history the same: a push for what is new, and repair for what was missed. */
 export async function createReplication(context) {
 	const { mesh, team, clock, crypto } = context
@@ -26,6 +29,7 @@ export async function createReplication(context) {
 	const pusher = new Pusher({ channel, mesh })
 	const noteGap = watchGaps({ clock, history, fetcher, comparer })
 	const feeders = new Map()
+	let unconfirmedBytes = 0
 
 	function announce(segment, except) {
 		for (const { id } of mesh.neighbours()) {
@@ -48,6 +52,15 @@ export async function createReplication(context) {
 			if (error.code !== NODE_FULL) throw error
 			fetcher.rest()
 		}
+	}
+
+	function pushOwn(entries) {
+		const { segment, envelopes } = entries
+		for (const id of pusher.push(entries)) comparer.announce(segment, id)
+		for (const { length } of envelopes) unconfirmedBytes += length
+		if (unconfirmedBytes < CONFIRM_EVERY_BYTES) return
+		unconfirmedBytes = 0
+		for (const { id } of mesh.neighbours()) comparer.compare(id)
 	}
 
 	function receivePush(neighbour, message) {
@@ -77,10 +90,7 @@ export async function createReplication(context) {
 		noteProgress(neighbour, after, isWhole)
 	}
 
-	log.on('written', (entries) => {
-		for (const id of pusher.push(entries))
-			comparer.announce(entries.segment, id)
-	})
+	log.on('written', pushOwn)
 	blobs.on('written', (segment) => announce(segment))
 	channel.on('push', unlessFull(receivePush))
 	channel.on('page', unlessFull(receivePage))
