@@ -1,8 +1,10 @@
 import { isBlob } from '../store/segments.js'
 import { describeHoldings, packPage } from './messages.js'
 
-/** Large enough to compress, small enough that the first message shows within half a second. */
+/** Large enough to compress, and a third of a second at 150 kbit/s. */
 const PAGE_BYTES = 6 * 1024
+/** About one datagram, so that the first missed message shows at once. */
+const FIRST_PAGE_BYTES = 900
 /** Keeps the link busy between acknowledgements, while a more urgent page still goes soon. */
 const WINDOW_BYTES = 16 * 1024
 
@@ -74,7 +76,8 @@ export class Feeder {
 			return { name: 'chunk', fields: { age, ...chunk }, count: 1, size }
 		}
 		const end = Math.min(to, segment.length)
-		const envelopes = log.read(job.id, position, end, PAGE_BYTES)
+		const enough = this.#inFlightBytes ? PAGE_BYTES : FIRST_PAGE_BYTES
+		const envelopes = log.read(job.id, position, end, enough)
 		const entries = packPage({ segment: job.id, position, envelopes })
 		const count = envelopes.length
 		const size = entries.length
