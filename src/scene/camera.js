@@ -1,28 +1,23 @@
 import { createStore } from 'zustand/vanilla'
 import { distance } from '../geo/sphere.js'
+import { boundsOf } from '../geo/bounds.js'
+import { clearAreas, middleArea, NO_CONTROLS } from './clear-areas.js'
 import { GLIDE_MS } from './glide.js'
-import {
-	centreOn,
-	clampZoom,
-	fitBox,
-	fitPoints,
-	projectorFor,
-} from './viewport.js'
+import { centreOn, clampZoom, fitBox, projectorFor } from './viewport.js'
 
 export const WHOLE_TEAM = 'team'
 const WHOLE_WORLD = { lat: 30, lon: -60, zoom: 0.8, bearing: 0 }
 /** About a kilometre across a phone. */
 const CLOSE_ZOOM = 15
-const CLOSEST_FIT_ZOOM = 16
-/** From further out than this, following someone also zooms in. */
-const FAR_ZOOM = 12
+const CLOSEST_TEAM_ZOOM = 16
+const CLOSEST_BOX_ZOOM = 18
 const MOVE_MS = 450
 /** A flight over more screens than this is a blur that loads every tile on the way. */
 const MAX_FLIGHT_SCREENS = 3
 /** A phone this far from its whole team is watching from elsewhere, and would shrink them to a speck. */
 const AWAY_METRES = 100_000
-/** Clear of the floating controls, and of the labels beside the outermost dots. */
-const EDGES = { top: 120, right: 80, bottom: 120, left: 64 }
+/** Closer to an edge or a control than this, a dot counts as out of view. */
+const EDGE_PIXELS = 20
 const MIN_PINCH_ZOOM = 0.1
 
 /** Decides where the map looks. The renderer moves it, and reports where it is. */
@@ -34,7 +29,7 @@ export class Camera {
 	/** Where the last command leads, until the user takes over. */
 	#goal
 	#zoomAtTouch
-	#covered = 0
+
 	#framedCount = 0
 	#awaitsFirstFix = false
 	#whenReady
@@ -46,7 +41,12 @@ export class Camera {
 			height: 0,
 			...saved,
 		}
-		this.store = createStore(() => ({ view, restingView: view, following }))
+		this.store = createStore(() => ({
+			view,
+			restingView: view,
+			following,
+			controls: NO_CONTROLS,
+		}))
 		this.#dots = dots
 	}
 
@@ -114,13 +114,14 @@ export class Camera {
 	}
 
 	keepTeamInView() {
-		if (this.following === WHOLE_TEAM) this.keepUp()
+		// Someone who is reading a sheet does not want the map to zoom out behind it.
+		if (this.following === WHOLE_TEAM && !this.#controls().sheet) this.keepUp()
 	}
 
-	/** How many pixels a sheet hides at the bottom. */
-	cover(pixels) {
-		this.#covered = pixels
-		if (this.following !== WHOLE_TEAM) this.keepUp()
+	/** Takes any of the sizes in `NO_CONTROLS`. */
+	avoid(change) {
+		this.store.setState({ controls: { ...this.#controls(), ...change } })
+		if ('sheet' in change && this.following !== WHOLE_TEAM) this.keepUp()
 	}
 
 	show(point) {
@@ -130,21 +131,15 @@ export class Camera {
 
 	/** Moves only if the point is off screen or under a sheet. */
 	reveal(point) {
-		if (this.#isClear(point, 0.5)) return
+		if (this.#isClear(point, 2 * EDGE_PIXELS)) return
+
 		if (this.following === WHOLE_TEAM) this.release()
 		if (!this.following) this.#go(this.#centred(point))
 	}
 
 	showBox(box, { minZoom } = {}) {
 		this.release()
-		const go = () =>
-			this.#go(
-				fitBox(this.#base(), box, {
-					insets: this.#insets(),
-					minZoom,
-					maxZoom: 18,
-				}),
-			)
+		const go = () => this.#fit(box, { minZoom, maxZoom: CLOSEST_BOX_ZOOM })
 		if (this.#isReady()) go()
 		else this.#whenReady = go
 	}
@@ -172,7 +167,7 @@ export class Camera {
 	#adjust(change) {
 		const view = { ...this.#base(), ...change }
 		const dot = this.#followedDot()
-		this.#go(dot ? centreOn(view, dot.glide.target, this.#insets(0)) : view)
+		this.#go(dot ? this.#centred(dot.glide.target, view) : view)
 	}
 
 	#frameTeam() {
@@ -191,15 +186,20 @@ export class Camera {
 		// The map holds still until someone joins, or walks to its edge.
 		if (
 			points.length === this.#framedCount &&
-			points.every((point) => this.#isClear(point, 0.5))
+			points.every((point) => this.#isClear(point, EDGE_PIXELS))
 		)
 			return
 		this.#framedCount = points.length
 		if (!points.length) return
-		const maxZoom = points.length > 1 ? CLOSEST_FIT_ZOOM : CLOSE_ZOOM
-		this.#go(
-			fitPoints(this.#base(), points, { insets: this.#insets(), maxZoom }),
+		const maxZoom = points.length > 1 ? CLOSEST_TEAM_ZOOM : CLOSE_ZOOM
+		this.#fit(boundsOf(points), { maxZoom })
+	}
+
+	#fit(box, limits) {
+		const [above, between] = clearAreas(this.#controls()).map((insets) =>
+			fitBox(this.#base(), box, { insets, ...limits }),
 		)
+		this.#go(above.zoom > between.zoom ? above : between)
 	}
 
 	#followedDot() {
@@ -211,38 +211,32 @@ export class Camera {
 		return { ...this.view, ...this.#goal, width, height }
 	}
 
-	#insets(share = 1) {
-		return {
-			top: EDGES.top * (this.#covered ? Math.max(share, 0.5) : share),
-			right: EDGES.right * share,
-			left: EDGES.left * share,
-			bottom: this.#covered ? this.#covered + 32 * share : EDGES.bottom * share,
-		}
+	#controls() {
+		return this.store.getState().controls
 	}
 
-	#isClear(point, share) {
+	#isClear(point, margin) {
 		const view = this.#base()
 		const { x, y } = projectorFor(view)(point)
-		const { top, right, bottom, left } = this.#insets(share)
-		return (
-			x >= left &&
-			y >= top &&
-			x <= view.width - right &&
-			y <= view.height - bottom
+		return clearAreas(this.#controls(), margin).some(
+			({ top, right, bottom, left }) =>
+				x >= left &&
+				y >= top &&
+				x <= view.width - right &&
+				y <= view.height - bottom,
 		)
 	}
 
-	#centred(point) {
-		return centreOn(this.#base(), point, this.#insets(0))
+	#centred(point, view = this.#base()) {
+		return centreOn(view, point, middleArea(this.#controls()))
 	}
 
 	#closeOn(point) {
 		const view = this.#base()
-		return centreOn(
-			{ ...view, zoom: view.zoom < FAR_ZOOM ? CLOSE_ZOOM : view.zoom },
-			point,
-			this.#insets(0),
-		)
+		return this.#centred(point, {
+			...view,
+			zoom: Math.max(view.zoom, CLOSE_ZOOM),
+		})
 	}
 
 	#go(goal, { ms = MOVE_MS, even = false } = {}) {

@@ -7,7 +7,6 @@ export const MAP_COLORS = {
 		grid: '#DCD8CC',
 		road: '#8C8778',
 		casing: '#FFFFFF',
-		stale: '#767E8C',
 		tool: '#14171C',
 	},
 	dark: {
@@ -17,10 +16,12 @@ export const MAP_COLORS = {
 		grid: '#28303C',
 		road: '#6B7688',
 		casing: '#0E1116',
-		stale: '#767E8C',
 		tool: '#F2F4F7',
 	},
 }
+
+/** An old fix. Like the team colors, it carries white text at 4.5:1. */
+export const STALE_COLOR = '#69717F'
 
 /** Team colors are dark enough for white text, so as thin lines on a dark map they need lifting. */
 export function lineColor(hex, theme) {

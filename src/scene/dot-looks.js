@@ -1,5 +1,5 @@
 import { formatDuration } from '../geo/age.js'
-import { lineColor, MAP_COLORS } from './colors.js'
+import { lineColor, STALE_COLOR } from './colors.js'
 import { circleShape, collection } from './shapes.js'
 
 export const DOT_RADIUS = 12
@@ -44,7 +44,7 @@ export function describeDot(dot, look, { now, bearing }) {
 			id: dot.id,
 			kind: dot.isOwn ? 'own' : 'teammate',
 			name: identity.label,
-			color: isLive ? identity.color : MAP_COLORS[look.theme].stale,
+			color: isLive ? identity.color : STALE_COLOR,
 			isGuest: track.source !== 'mesh',
 			status,
 			heading:

@@ -1,5 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme'
-import { BoxIndex } from './box-index.js'
+import { BoxIndex, overlap } from './box-index.js'
 
 /** The label's metrics. The app draws labels with these same numbers. */
 export const LABEL = {
@@ -32,6 +32,10 @@ const SIDES = [
 	[-1, 1],
 ]
 const CENTRE = [0, 0]
+/** How much further out a label may go when every near side is taken. Its color ties it to its dot. */
+const FAR_PIXELS = 14
+/** A label may touch a pin's white rim. */
+const RIM_PIXELS = 2
 
 /** Rubik Medium's widths, in ems, rounded up by class. Other scripts and emoji count as wide. */
 function emsOf(character) {
@@ -117,12 +121,25 @@ function findHuddles(items, previous) {
 	return huddles
 }
 
+/** The distances from a pin at which its label may start, nearest first. */
+function reachesOf(item, members) {
+	if (!item.radius) return [0, FAR_PIXELS]
+	const spread = Math.max(
+		...members.map(({ x, y }) => Math.hypot(x - item.x, y - item.y)),
+	)
+	// In steps, so a huddle's label holds still while its members shuffle.
+	const near = item.radius + LABEL.gap + 8 * Math.floor(spread / 8)
+	return item.huddles ? [near, near + FAR_PIXELS] : [near]
+}
+
 /** The label's box relative to its pin. Its near edge is what the app anchors, since widths are estimates. */
 function labelAt(side, reach, wording) {
 	const [right, down] = side
 	const step = Math.round(right && down ? reach * 0.75 : reach)
 	return {
-		...wording,
+		lines: wording.lines,
+		width: wording.width,
+		height: wording.height,
 		side,
 		x: right * step + ((right - 1) * wording.width) / 2,
 		y: down * step + ((down - 1) * wording.height) / 2,
@@ -133,10 +150,12 @@ function labelAt(side, reach, wording) {
  * Places labels so that none covers another, or a pin. `items` come most
  * important first, as `{ pin, line, x, y, radius, huddles }` in screen pixels.
  * Returns, by pin id, `{ leaderId, memberIds, label }`; `previous` is the last result.
+ * `hidden` lists the boxes under controls. It is absent while the view moves, when
+ * labels keep their sides and let the screen's edges pass over them.
  */
 export function layOutLabels(
 	allItems,
-	{ width, height },
+	{ width, height, hidden },
 	previous = new Map(),
 ) {
 	const isWithin = (box, margin) =>
@@ -149,37 +168,37 @@ export function layOutLabels(
 	)
 	const taken = new BoxIndex()
 	for (const item of items)
-		if (item.radius) taken.add({ ...around(item, item.radius), item })
+		if (item.radius)
+			taken.add({ ...around(item, item.radius - RIM_PIXELS), item })
+
+	const isInSight = (box) =>
+		isWithin(box, 0) && !hidden.some((other) => overlap(box, other))
 
 	function place(item, members) {
-		const spread = Math.max(
-			...members.map(({ x, y }) => Math.hypot(x - item.x, y - item.y)),
-		)
-		// In steps, so a huddle's label holds still while its members shuffle.
-		const reach = item.radius
-			? item.radius + LABEL.gap + 8 * Math.ceil(spread / 8)
-			: 0
-		const lastSide = previous.get(item.pin.id)?.label?.side
-		const sides = item.radius
-			? [lastSide ?? SIDES[0], ...SIDES]
-			: [CENTRE, ...SIDES]
-		const isOnScreen = isWithin(around(item, 0), 0)
-		// What the user has picked is named even if that covers some dots.
+		const mustShow = hidden && isInSight(around(item, 0))
+		// What the user has picked, or must notice, is named even if that covers some pins.
 		const rules = [(other) => other.item !== item]
 		if (item.insists) rules.push((other) => !other.item)
+		const lastSide = previous.get(item.pin.id)?.label?.side
+		const reaches = reachesOf(item, members)
 		for (const blocks of rules) {
 			for (const wording of wordings(item, members)) {
-				for (const side of sides) {
-					const label = labelAt(
-						side,
-						reach || (side === CENTRE ? 0 : 16),
-						wording,
-					)
-					const box = { ...label, x: item.x + label.x, y: item.y + label.y }
-					if ((isOnScreen && !isWithin(box, 0)) || taken.find(box, blocks))
-						continue
-					taken.add(box)
-					return label
+				for (const reach of reaches) {
+					for (const side of reach
+						? [lastSide ?? SIDES[0], ...SIDES]
+						: [CENTRE]) {
+						const label = labelAt(side, reach, wording)
+						const box = {
+							x: item.x + label.x,
+							y: item.y + label.y,
+							width: label.width,
+							height: label.height,
+						}
+						if ((mustShow && !isInSight(box)) || taken.find(box, blocks))
+							continue
+						taken.add(box)
+						return label
+					}
 				}
 			}
 		}

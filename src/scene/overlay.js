@@ -59,7 +59,13 @@ function drawZone({ id, name, points, color }, selected, theme) {
 	const [anchor] = corners
 		.map((corner, i) => midpoint(corners.at(i - 1), corner))
 		.sort((a, b) => b.lat - a.lat)
-	const pin = { id, kind: 'zone', name, selected, rank: RANKS.zone }
+	const pin = {
+		id,
+		kind: 'zone',
+		name,
+		selected,
+		rank: selected ? RANKS.tool : RANKS.zone,
+	}
 	return {
 		shapes: [areaShape(corners, look)],
 		items: [

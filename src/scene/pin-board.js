@@ -20,12 +20,12 @@ export class PinBoard {
 	#watchers = new Map()
 
 	/** `items` are `{ pin, point, place?, line?, radius, huddles?, insists? }`. */
-	arrange(items, view) {
+	arrange(items, view, hidden) {
 		const project = projectorFor(view)
 		const ranked = items
 			.map((item) => Object.assign(project(item.point), item))
 			.sort((a, b) => a.pin.rank - b.pin.rank)
-		this.#layout = layOutLabels(ranked, view, this.#layout)
+		this.#layout = layOutLabels(ranked, { ...view, hidden }, this.#layout)
 
 		const before = this.#entries
 		let hasChanged = items.length !== before.size

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 import { Scope } from '../clock/scope.js'
 import { Camera } from './camera.js'
+import { hiddenBoxes } from './clear-areas.js'
 import { MAP_COLORS } from './colors.js'
 import { accuracyShape, describeDot, isShown, trailLooks } from './dot-looks.js'
 import { Dots } from './dots.js'
@@ -77,7 +78,9 @@ export class Scene {
 		scope.add(roster.store.subscribe(refresh))
 		scope.add(profile.store.subscribe(refresh))
 		scope.add(
-			this.camera.store.subscribe(() => this.#wantPins(PINS_AFTER_MOVE_MS)),
+			this.camera.store.subscribe((now, before) =>
+				this.#noteCamera(now, before),
+			),
 		)
 		scope.clock.every(TICK_MS, () => this.#tick())
 		for (const { id } of this.#dots.values())
@@ -143,6 +146,16 @@ export class Scene {
 		this.#wantPins(0)
 	}
 
+	#noteCamera({ view, following }, before) {
+		// Following someone slides the map all the time, and changes little about the labels.
+		const isDrifting =
+			following &&
+			view !== before.view &&
+			view.zoom === before.view.zoom &&
+			view.bearing === before.view.bearing
+		this.#wantPins(isDrifting ? PINS_AFTER_FIX_MS : PINS_AFTER_MOVE_MS)
+	}
+
 	/** Ages pass without any event. */
 	#tick() {
 		const now = this.#client.positions.book.now()
@@ -201,7 +214,7 @@ export class Scene {
 		this.#pinsDueAt = Infinity
 		this.#headsAreDue = true
 		this.camera.keepTeamInView()
-		const { view } = this.camera
+		const { view, restingView, controls } = this.camera.store.getState()
 		const moment = {
 			now: this.#client.positions.book.now(),
 			bearing: view.bearing,
@@ -212,7 +225,11 @@ export class Scene {
 				...describeDot(dot, this.#look, moment),
 				place: () => dot.drawn,
 			}))
-		this.pins.arrange([...this.#overlayItems, ...dotItems], view)
+		this.pins.arrange(
+			[...this.#overlayItems, ...dotItems],
+			view,
+			view === restingView ? hiddenBoxes(controls, view) : undefined,
+		)
 
 		const grid = planGrid(view, this.#client.profile.store.getState().units)
 		const color = MAP_COLORS[this.#look.theme].grid

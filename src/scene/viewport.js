@@ -1,4 +1,4 @@
-import { boundsOf, longitudeSpan } from '../geo/bounds.js'
+import { longitudeSpan } from '../geo/bounds.js'
 import {
 	fromWorld,
 	toWorld,
@@ -109,6 +109,3 @@ export function fitBox(
 	})
 	return centreOn({ ...view, zoom }, middle, insets)
 }
-
-export const fitPoints = (view, points, options) =>
-	fitBox(view, boundsOf(points), options)

@@ -1,4 +1,5 @@
 import { cornersOf } from '@core/annotations/fields'
+import { boundsOf } from '@core/geo/bounds'
 import { distanceToEdge, isInside } from '@core/geo/polygon'
 import { formatDistance } from '@core/geo/units'
 import { useCallback } from 'react'
@@ -94,8 +95,8 @@ export function AnnotationSheet({ panel, camera, open, close, startTool }) {
 	return (
 		<MapSheet
 			camera={camera}
-			focus={isZone ? undefined : item}
-			focusKey={id}
+			focus={isZone ? boundsOf(cornersOf(item.points)) : item}
+			goThere={panel.goThere}
 			title={title}
 			subtitle={bylineOf(item)}
 			onClose={close}

@@ -1,11 +1,12 @@
 import { MARKER_ICONS, markerTitleField } from '@core/annotations/fields'
 import { fieldProblem } from '@core/profile/fields'
-import { StyleSheet, View } from 'react-native'
+
 import { useClient } from '@/client/ClientProvider'
-import { space } from '@/theme'
-import { Chip, Field, useForm } from '@/ui'
+
+import { Field, useForm } from '@/ui'
 import { FormSheet } from './FormSheet'
 import { markerIcon } from './marker-icons'
+import { Tiles } from './Tiles'
 
 export function MarkerForm({ panel: { draft }, close }) {
 	const { annotations } = useClient()
@@ -45,21 +46,15 @@ export function MarkerForm({ panel: { draft }, close }) {
 				{...form.field('title')}
 				testID="marker-title"
 			/>
-			<View role="group" aria-label="Icon" style={styles.icons}>
-				{MARKER_ICONS.map((name) => (
-					<Chip
-						key={name}
-						{...markerIcon(name)}
-						selected={name === form.values.icon}
-						onPress={() => form.set('icon', name)}
-						testID={`marker-icon-${name}`}
-					/>
-				))}
-			</View>
+			<Tiles
+				label="Icon"
+				tiles={MARKER_ICONS.map((name) => ({
+					...markerIcon(name),
+					selected: name === form.values.icon,
+					onPress: () => form.set('icon', name),
+					testID: `marker-icon-${name}`,
+				}))}
+			/>
 		</FormSheet>
 	)
 }
-
-const styles = StyleSheet.create({
-	icons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-})

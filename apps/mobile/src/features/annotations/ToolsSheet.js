@@ -1,14 +1,13 @@
-import { cornersOf } from '@core/annotations/fields'
-import { boundsOf } from '@core/geo/bounds'
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus'
 import Pentagon from 'lucide-react-native/icons/pentagon'
 import Ruler from 'lucide-react-native/icons/ruler'
-import { View } from 'react-native'
+
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
-import { makeStyles, radius, space } from '@/theme'
-import { Column, Icon, Row, Section, Sheet, Text, Touchable } from '@/ui'
+
+import { Column, Icon, Row, Section, Sheet, Text } from '@/ui'
 import { markerIcon } from './marker-icons'
+import { Tiles } from './Tiles'
 import { useByline } from './use-byline'
 
 const TOOLS = [
@@ -17,36 +16,22 @@ const TOOLS = [
 	{ name: 'measure', label: 'Measure', icon: Ruler },
 ]
 
-export function ToolsSheet({ camera, open, close, startTool }) {
-	const styles = useStyles()
+export function ToolsSheet({ open, close, startTool }) {
 	const { markers, zones } = useStore(useClient().annotations.store)
 	const bylineOf = useByline()
 
-	function show(annotation) {
-		if (annotation.points)
-			camera.showBox(boundsOf(cornersOf(annotation.points)))
-		else camera.show(annotation)
-		open({ type: 'annotation', id: annotation.id })
-	}
+	const show = ({ id }) => open({ type: 'annotation', id, goThere: true })
 
 	return (
 		<Sheet open onClose={close} title="Tools" testID="tools-sheet">
 			<Column gap="sm">
-				<View style={styles.tools}>
-					{TOOLS.map(({ name, label, icon }) => (
-						<Touchable
-							key={name}
-							onPress={() => startTool(name)}
-							style={styles.tool}
-							testID={`tool-${name}`}
-						>
-							<Icon icon={icon} size={28} color="primary" />
-							<Text variant="label" color="primary">
-								{label}
-							</Text>
-						</Touchable>
-					))}
-				</View>
+				<Tiles
+					tiles={TOOLS.map(({ name, ...tool }) => ({
+						...tool,
+						onPress: () => startTool(name),
+						testID: `tool-${name}`,
+					}))}
+				/>
 				<Section title="Markers">
 					{markers.map((marker) => (
 						<Row
@@ -89,15 +74,3 @@ export function ToolsSheet({ camera, open, close, startTool }) {
 		</Sheet>
 	)
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-	tools: { flexDirection: 'row', gap: space.sm },
-	tool: {
-		flex: 1,
-		alignItems: 'center',
-		gap: space.xs,
-		paddingVertical: space.lg,
-		borderRadius: radius.lg,
-		backgroundColor: colors.primarySurface,
-	},
-}))

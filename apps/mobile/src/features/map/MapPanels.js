@@ -21,5 +21,5 @@ const PANELS = {
 /** The sheet that is open, if any. Each gets the camera and all that `usePanel` returns. */
 export function MapPanels(props) {
 	const Panel = PANELS[props.panel?.type]
-	return Panel ? <Panel {...props} /> : null
+	return Panel ? <Panel key={props.panel.id} {...props} /> : null
 }

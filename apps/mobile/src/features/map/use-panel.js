@@ -6,7 +6,7 @@ const isDot = ({ kind }) => kind === 'own' || kind === 'teammate'
 
 /**
  * What is open over the map, and what a tap on the map then means. A panel is
- * `{ type }` and one of: `ids` (team), `id` (dot, annotation), `name`, `points`
+ * `{ type }` and one of: `ids` (team), `id` and `goThere` (dot, annotation), `name`, `points`
  * and `editing` (tool), or `draft` (marker-form, zone-form).
  */
 export function usePanel(scene, annotations) {

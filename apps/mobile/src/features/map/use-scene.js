@@ -10,12 +10,13 @@ const FRAMES = {
 	request: (draw) => requestAnimationFrame(draw),
 	cancel: (request) => cancelAnimationFrame(request),
 }
-/** Following someone moves the view every second. */
-const SAVE_VIEW_AFTER_MS = 1000
+/** Following someone moves the view every second, and the next start finds them anyway. */
+const SAVE_FOLLOWED_VIEW_AFTER_MS = 30_000
 
 function rememberView(camera, preferences) {
 	let timer = null
 	function save() {
+		clearTimeout(timer)
 		timer = null
 		const { lat, lon, zoom, bearing } = camera.store.getState().restingView
 		// A view that a full phone forgets is not worth a message.
@@ -31,7 +32,12 @@ function rememberView(camera, preferences) {
 			now.following === before.following
 		)
 			return
-		timer ??= setTimeout(save, SAVE_VIEW_AFTER_MS)
+		const isDrifting =
+			now.following &&
+			now.following === before.following &&
+			now.restingView.zoom === before.restingView.zoom
+		if (isDrifting) timer ??= setTimeout(save, SAVE_FOLLOWED_VIEW_AFTER_MS)
+		else save()
 	})
 	return () => {
 		unsubscribe()

@@ -19,7 +19,7 @@ export function LocationPrompt() {
 				floating
 				icon={LocateOff}
 				text="Location is off"
-				detail="You are not on the map."
+
 				action={{
 					label: permission === 'denied' ? 'Settings' : 'Allow',
 					onPress: askForLocation,

@@ -3,6 +3,7 @@ import PencilRuler from 'lucide-react-native/icons/pencil-ruler'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
 import { LinkBanner } from '@/features/link/LinkBanner'
 import { HealthLegend } from '@/features/mesh/health-overlay'
 import { MissingNodes } from '@/features/mesh/MissingNodes'
@@ -12,14 +13,33 @@ import { size, space } from '@/theme'
 import { Banner, IconButton } from '@/ui'
 import { usePreference } from '../use-preference'
 import { Compass, FollowMeButton, ZoomButtons } from './CameraButtons'
+import { FollowingChip } from './FollowingChip'
 import { LocationPrompt } from './LocationPrompt'
 import { ScaleBar } from './ScaleBar'
 import { TeamPill } from './TeamPill'
+
+const CORNER_WIDTH = 96
 
 /** Everything that floats over the map. What is used while walking is at the bottom, under a thumb. */
 export function MapControls({ camera, layers, failure, panels }) {
 	const insets = useSafeAreaInsets()
 	const [showsHealth] = usePreference('showsMeshHealth')
+	// On a wide screen a sheet leaves the corners free.
+	const sheet = useStore(camera.store, ({ controls, view }) =>
+		view.width < size.content + 2 * CORNER_WIDTH ? controls.sheet : 0,
+	)
+	const measureCorner =
+		(side) =>
+		({ nativeEvent: { layout } }) =>
+			camera.avoid({
+				[side]: {
+					width: layout.width + space.md,
+					height: layout.height + space.md,
+				},
+			})
+	const measureTop = ({ nativeEvent: { layout } }) =>
+		camera.avoid({ top: insets.top + space.md + layout.height })
+
 	return (
 		<View
 			style={[
@@ -27,7 +47,7 @@ export function MapControls({ camera, layers, failure, panels }) {
 				{ top: insets.top, left: insets.left, right: insets.right },
 			]}
 		>
-			<View style={styles.top}>
+			<View style={styles.top} onLayout={measureTop}>
 				<View style={styles.notices}>
 					<LinkBanner floating />
 					<MissingNodes floating />
@@ -35,6 +55,7 @@ export function MapControls({ camera, layers, failure, panels }) {
 						camera={camera}
 						onOpenList={() => panels.open({ type: 'team' })}
 					/>
+					{!sheet && <FollowingChip camera={camera} />}
 					{failure && (
 						<Banner
 							floating
@@ -59,21 +80,30 @@ export function MapControls({ camera, layers, failure, panels }) {
 					<Compass camera={camera} />
 				</View>
 			</View>
-			<View style={styles.bottom}>
-				<View style={styles.stack}>
-					<IconButton
-						icon={PencilRuler}
-						label="Markers, zones and measuring"
-						variant="floating"
-						onPress={() => panels.open({ type: 'tools' })}
-						testID="map-tools"
-					/>
-					<QuickReplyButton />
+			{/* Above a sheet there is room only for the talk button, which must never be out of reach. */}
+			<View style={[styles.bottom, { bottom: sheet + space.md }]}>
+				<View style={styles.stack} onLayout={measureCorner('left')}>
+					{!sheet && (
+						<>
+							<IconButton
+								icon={PencilRuler}
+								label="Markers, zones and measuring"
+								variant="floating"
+								onPress={() => panels.open({ type: 'tools' })}
+								testID="map-tools"
+							/>
+							<QuickReplyButton />
+						</>
+					)}
 				</View>
 				<ScaleBar camera={camera} layers={layers} />
-				<View style={styles.stack}>
-					<ZoomButtons camera={camera} />
-					<FollowMeButton camera={camera} />
+				<View style={styles.stack} onLayout={measureCorner('right')}>
+					{!sheet && (
+						<>
+							<ZoomButtons camera={camera} />
+							<FollowMeButton camera={camera} />
+						</>
+					)}
 					<FloatingTalkButton />
 				</View>
 			</View>
@@ -89,7 +119,6 @@ const styles = StyleSheet.create({
 		position: 'absolute',
 		bottom: 0,
 		padding: space.md,
-		justifyContent: 'space-between',
 	},
 	top: {
 		...passThrough,
@@ -105,7 +134,6 @@ const styles = StyleSheet.create({
 		position: 'absolute',
 		left: space.md,
 		right: space.md,
-		bottom: space.md,
 		flexDirection: 'row',
 		alignItems: 'flex-end',
 		gap: space.md,

@@ -1,7 +1,18 @@
+import { DOT_RADIUS } from '@core/scene/dot-looks'
 import { StyleSheet, View } from 'react-native'
 import { makeStyles, radius } from '@/theme'
 
-const POINTER = 14
+/** A triangle that points up, made of borders. */
+const triangle = (halfWidth, height, top) => ({
+	position: 'absolute',
+	top,
+	left: DOT_RADIUS - halfWidth,
+	borderLeftWidth: halfWidth,
+	borderRightWidth: halfWidth,
+	borderBottomWidth: height,
+	borderLeftColor: 'transparent',
+	borderRightColor: 'transparent',
+})
 
 /** A teammate or this phone. Shape says what color cannot: a ring for you, a square for a guest, hollow when lost. */
 export function Dot({ pin }) {
@@ -22,7 +33,8 @@ export function Dot({ pin }) {
 						{ transform: [{ rotate: `${heading}deg` }] },
 					]}
 				>
-					<View style={[styles.pointer, { backgroundColor: color }]} />
+					<View style={styles.pointerRim} />
+					<View style={[styles.pointer, { borderBottomColor: color }]} />
 				</View>
 			)}
 			<View
@@ -59,17 +71,8 @@ const useStyles = makeStyles(({ colors }) => ({
 		backgroundColor: colors.onTeam,
 	},
 	hollow: { width: 12, height: 12 },
-	// A square stood on its corner, half under the disc.
-	pointer: {
-		alignSelf: 'center',
-		width: POINTER,
-		height: POINTER,
-		marginTop: -POINTER / 2 + 1,
-		borderTopLeftRadius: 3,
-		borderWidth: 1.5,
-		borderColor: colors.onTeam,
-		transform: [{ rotate: '45deg' }],
-	},
+	pointerRim: { ...triangle(9, 14, -11), borderBottomColor: colors.onTeam },
+	pointer: triangle(7, 11, -8),
 	halo: {
 		position: 'absolute',
 		top: -9,

@@ -8,8 +8,8 @@ import { Icon } from '@/ui'
 const SPARE = 40
 const ALIGNMENTS = { '-1': 'flex-end', 0: 'center', 1: 'flex-start' }
 
-/** `centre` is where the pin's point lies within its view. */
-export function PinLabel({ label, selected, centre }) {
+/** `centre` is where the pin's point lies within its view. A teammate's label is in their `color`. */
+export function PinLabel({ label, selected, color: fill, centre }) {
 	const styles = useStyles()
 	const [right] = label.side
 	const place = {
@@ -19,11 +19,15 @@ export function PinLabel({ label, selected, centre }) {
 		width: label.width + SPARE,
 		alignItems: ALIGNMENTS[right],
 	}
-	const ink = selected && styles.selectedInk
+	const ink = fill ? styles.teamInk : selected && styles.selectedInk
 	return (
 		<View style={place}>
 			<View
-				style={[styles.plate, selected && styles.selected]}
+				style={[
+					styles.plate,
+					selected && styles.selected,
+					fill && [styles.team, { backgroundColor: fill }],
+				]}
 				testID="pin-label"
 			>
 				{label.lines.map(({ text, detail, color, talking }, i) => (
@@ -52,7 +56,7 @@ export function PinLabel({ label, selected, centre }) {
 							<Icon
 								icon={AudioLines}
 								size={LABEL.fontSize}
-								color={selected ? 'onPrimary' : 'success'}
+								color={fill ? 'onTeam' : 'success'}
 							/>
 						)}
 					</View>
@@ -73,6 +77,8 @@ const useStyles = makeStyles(({ colors }) => ({
 	},
 	selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 	selectedInk: { color: colors.onPrimary },
+	team: { borderColor: colors.background },
+	teamInk: { color: colors.onTeam },
 	line: { flexDirection: 'row', alignItems: 'center', gap: LABEL.gap },
 	bullet: {
 		width: LABEL.bullet - LABEL.gap,

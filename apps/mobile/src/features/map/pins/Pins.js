@@ -56,12 +56,13 @@ export const Pins = memo(function Pins({ scene, Anchor }) {
 const Pin = memo(function Pin({ pin, scene, Anchor }) {
 	const { Body, radius: half, testID } = KINDS[pin.kind]
 	const size = 2 * half
+	const isDot = Body === Dot
 	return (
 		<Anchor
 			scene={scene}
 			id={pin.id}
 			size={size}
-			zIndex={(pin.label ? 2 : 1) * TOP_RANK - pin.rank}
+			zIndex={2 * (TOP_RANK - pin.rank) + (pin.label ? 1 : 0)}
 		>
 			<View
 				aria-hidden
@@ -71,7 +72,14 @@ const Pin = memo(function Pin({ pin, scene, Anchor }) {
 			>
 				{Body && <Body pin={pin} />}
 				{pin.label && (
-					<PinLabel label={pin.label} selected={pin.selected} centre={half} />
+					<PinLabel
+						label={pin.label}
+						selected={pin.selected && !isDot}
+						color={
+							isDot && pin.label.lines.length === 1 ? pin.color : undefined
+						}
+						centre={half}
+					/>
 				)}
 			</View>
 		</Anchor>

@@ -55,14 +55,16 @@ function viewOf(region, { heading }, size) {
 	}
 }
 
-export function MapRenderer({
-	scene,
-	theme,
-	layers,
-	onPress,
-	onLongPress,
-	onReady,
-}) {
+export function MapRenderer(props) {
+	// The first region depends on the screen's size.
+	const isMeasured = useStore(
+		props.scene.camera.store,
+		({ view }) => view.width > 0,
+	)
+	return isMeasured ? <AppleMap {...props} /> : null
+}
+
+function AppleMap({ scene, theme, layers, onPress, onLongPress, onReady }) {
 	const { camera } = scene
 	const map = useRef(null)
 	/** The camera's altitude for each metre that a pixel covers, as last measured. */

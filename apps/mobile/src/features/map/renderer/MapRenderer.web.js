@@ -108,7 +108,7 @@ function connect(map, { camera, pins, shapes }) {
 	}
 	map.on('style.load', drawShapes)
 	map.on('movestart', ({ originalEvent }) => originalEvent && camera.touched())
-	map.on('wheel', () => camera.touched())
+
 	map.on('move', () => camera.moved(viewOf(map)))
 	map.on('moveend', () => camera.moved(viewOf(map), { resting: true }))
 	map.on('mousemove', (event) => {

@@ -27,7 +27,7 @@ export function Coordinates({ point }) {
 	return (
 		<View style={styles.box}>
 			<Touchable
-				label={`${text}. Change to ${next.name}`}
+				label={`${COORDINATE_FORMATS[index].name} ${text}. Change to ${next.name}`}
 				onPress={() => setFormat(next.value)}
 				style={styles.reading}
 				testID="coordinates-format"

@@ -24,11 +24,7 @@ const accuracyFigure = ({ accuracy }, units) => ({
 
 export function DotSheet(props) {
 	const isOwn = props.panel.id === useClient().positions.ownTrack.deviceId
-	return isOwn ? (
-		<OwnSheet {...props} />
-	) : (
-		<TeammateSheet key={props.panel.id} {...props} />
-	)
+	return isOwn ? <OwnSheet {...props} /> : <TeammateSheet {...props} />
 }
 
 function TeammateSheet({ panel, camera, close }) {
@@ -57,6 +53,7 @@ function TeammateSheet({ panel, camera, close }) {
 		<MapSheet
 			camera={camera}
 			focus={fix}
+			goThere={panel.goThere}
 			title={origin ? `${label} · ${origin}` : label}
 			subtitle={
 				<Text

@@ -5,17 +5,27 @@ import { Sheet } from '@/ui'
 /** The sheet's handle, header and bottom margin. */
 const FRAME_HEIGHT = 96
 
-/** A sheet that leaves the map usable, and slides `focus`, a point, out from under itself. */
-export function MapSheet({ camera, focus, focusKey, children, ...props }) {
+/**
+ * A sheet that leaves the map usable. It slides `focus`, a point or a box, out
+ * from under itself, or with `goThere` takes the map to it.
+ */
+export function MapSheet({ camera, focus, goThere, children, ...props }) {
 	const [height, setHeight] = useState(0)
-	const reveal = useEffectEvent(() => focus && camera.reveal(focus))
+	const showFocus = useEffectEvent(() => {
+		if (!focus) return
+		if (Array.isArray(focus)) return goThere && camera.showBox(focus)
+		if (goThere) camera.show(focus)
+		else camera.reveal(focus)
+	})
+	const isMeasured = height > 0
 
 	useEffect(() => {
-		if (!height) return
-		camera.cover(height + FRAME_HEIGHT)
-		reveal()
-	}, [camera, height, focusKey])
-	useEffect(() => () => camera.cover(0), [camera])
+		if (height) camera.avoid({ sheet: height + FRAME_HEIGHT })
+	}, [camera, height])
+	useEffect(() => {
+		if (isMeasured) showFocus()
+	}, [isMeasured])
+	useEffect(() => () => camera.avoid({ sheet: 0 }), [camera])
 
 	return (
 		<Sheet open modal={false} {...props}>

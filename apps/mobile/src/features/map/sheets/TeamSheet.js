@@ -1,6 +1,6 @@
 import { bearing, distance } from '@core/geo/sphere'
 import { compassPoint, formatDistance } from '@core/geo/units'
-import { MAP_COLORS } from '@core/scene/colors'
+import { STALE_COLOR } from '@core/scene/colors'
 import Users from 'lucide-react-native/icons/users'
 import { useCallback, useState } from 'react'
 import { View } from 'react-native'
@@ -21,7 +21,7 @@ function nearestFirst(teammates, own) {
 }
 
 /** The whole team, or with `panel.ids` those who stand together. */
-export function TeamSheet({ panel, camera, open, close }) {
+export function TeamSheet({ panel, open, close }) {
 	const { positions } = useClient()
 	const { teammates, own } = useEachSecond(
 		useCallback(
@@ -46,10 +46,8 @@ export function TeamSheet({ panel, camera, open, close }) {
 	const listed = [...teammates].sort((a, b) => placeOf(a) - placeOf(b))
 	const ownId = positions.ownTrack.deviceId
 
-	function choose({ deviceId, fix }) {
-		if (fix && !panel.ids) camera.show(fix)
-		open({ type: 'dot', id: deviceId })
-	}
+	const choose = ({ deviceId }) =>
+		open({ type: 'dot', id: deviceId, goThere: !panel.ids })
 
 	return (
 		<Sheet
@@ -105,12 +103,7 @@ function TeammateRow({ teammate, own, onPress }) {
 	const isLive = status === 'live'
 	return (
 		<Row
-			leading={
-				<Avatar
-					callsign={label}
-					color={isLive ? color : MAP_COLORS.light.stale}
-				/>
-			}
+			leading={<Avatar callsign={label} color={isLive ? color : STALE_COLOR} />}
 			title={label}
 			subtitle={
 				<Text variant="caption" color={isLive ? 'muted' : 'warning'}>
