@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import wavefile from 'wavefile'
 import { UserError } from '../../src/errors.js'
-import { SAMPLE_RATE, fromFloats } from '../../src/voice/pcm.js'
+import { SAMPLE_RATE, fromFloats, toFloats } from '../../src/voice/pcm.js'
 import { Resampler } from '../../src/voice/resampler.js'
 
 const RATES = { min: 8000, max: 192_000 }
@@ -12,8 +12,8 @@ function parse(bytes) {
 	if (!(sampleRate >= RATES.min && sampleRate <= RATES.max)) {
 		throw new Error(`its sample rate is ${sampleRate} Hz`)
 	}
-	wav.toBitDepth('32f')
-	const interleaved = wav.getSamples(true, Float32Array)
+	if (wav.bitDepth !== '16') wav.toBitDepth('16')
+	const interleaved = toFloats(wav.getSamples(true, Int16Array))
 	const mono = new Float32Array(Math.floor(interleaved.length / numChannels))
 	for (let i = 0; i < mono.length * numChannels; i++) {
 		mono[Math.floor(i / numChannels)] += interleaved[i] / numChannels

@@ -30,6 +30,8 @@ export const toNode = {
 
 export const toPhone = {
 	floor_granted: { lane, fields: { press } },
+	/** Sent twice a second to the talker, who would otherwise speak on into dead Wi-Fi. */
+	floor_kept: { lane, fields: { press } },
 	/** Answers a request, or takes back a floor that was granted. */
 	floor_denied: {
 		lane,

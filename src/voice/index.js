@@ -14,8 +14,6 @@ const REASONS = {
 	busy: (talker) => TEXTS.channelBusy(talker.callsign),
 	weak: () => TEXTS.linkTooWeak,
 	unavailable: () => TEXTS.audioUnavailable,
-	// The node heard nothing: the microphone gave no sound, or the sound never arrived.
-	silent: () => TEXTS.linkTooWeak,
 }
 
 /** Push-to-talk: the button's state, and why a press was refused. */
@@ -152,8 +150,9 @@ export async function createVoice({
 
 	const turnFor = ({ press }) => (turn?.press === press ? turn : undefined)
 	link.on('floor_granted', (answer) => turnFor(answer)?.grant())
+	link.on('floor_kept', (answer) => turnFor(answer)?.heardFromNode())
 	link.on('floor_denied', (answer) =>
-		turnFor(answer)?.stop(answer.reason, answer.talker),
+		turnFor(answer)?.deny(answer.reason, answer.talker),
 	)
 	link.on('talk_started', ({ talker }) => {
 		listener.start(talker)

@@ -1,6 +1,8 @@
 import { BLOCK_MS, MIN_MARGIN_MS } from './limits.js'
 import { levelOf, samplesIn } from './pcm.js'
 
+/** Shorter than a syllable, so the word is still understood. */
+const MAX_SLIP_MS = 2 * BLOCK_MS
 const MAX_MARGIN_MS = 240
 const MARGIN_UP_MS = 40
 const MARGIN_DOWN_MS = 10
@@ -77,14 +79,20 @@ export class JitterBuffer {
 		}
 	}
 
-	/** A lone slip costs a few milliseconds of sound. Anything more moves the rest later. */
+	/** A lone slip costs a little sound. Anything more moves the rest later. */
 	#underrun(lateMs) {
 		const talk = this.#talk
+		// The blocks that one stall held up come together, each less late than the last.
+		const isSameStall =
+			talk.index === talk.lastUnderrun + 1 &&
+			lateMs < talk.lateMs - BLOCK_MS / 2
+		if (isSameStall) return
+		talk.lateMs = lateMs
 		const isLone = talk.index - talk.lastUnderrun > 2 * SETTLE_BLOCKS
 		talk.lastUnderrun = talk.index
 		talk.underruns++
 		this.#learnMargin(MARGIN_UP_MS)
-		if (isLone && lateMs < BLOCK_MS) return
+		if (isLone && lateMs < MAX_SLIP_MS) return
 		this.#shift(Math.ceil(lateMs / BLOCK_MS) * BLOCK_MS)
 	}
 

@@ -49,11 +49,11 @@ export class Listener {
 		if (!talk) return
 		this.#keepAlive()
 		const samples = toSamples(pcm)
+		const now = this.#clock.monotonic()
 		const inMs = this.#buffer.push({ index, samples, waitMs })
 		if (inMs === undefined) return
-		const now = this.#clock.monotonic()
 		talk.playsFrom ??= now + inMs
-		talk.playsUntil = now + this.#buffer.queuedMs
+		talk.playsUntil = this.#clock.monotonic() + this.#buffer.queuedMs
 		this.#clock.after(inMs, () => {
 			if (talk.isOver) return
 			if (talk.startedAt === undefined) this.#becomeAudible(talk)

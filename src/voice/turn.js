@@ -3,8 +3,7 @@ import { FRAME_MS, Framer, levelOf, toBytes } from './pcm.js'
 
 /** People let go on their last syllable, and a phone's microphone runs a little behind. */
 const TAIL_MS = 200
-/** A node answers at once, so a wait this long means that the Wi-Fi is failing. */
-const GRANT_TIMEOUT_MS = FLOOR_EXPIRY_MS
+const BACKLOG_MS = 500
 const COUNTDOWN_SECONDS = 10
 
 /**
@@ -25,9 +24,11 @@ export class Turn {
 	/** What was said between the press and the grant. */
 	#held = []
 	#hasRequested = false
+	#lastFrameAt = -Infinity
 	#closeMicrophone
 	#timers = []
 	#cancelTail
+	#cancelWatch
 
 	/** `onStop` gets the cause, or nothing when the talker let go. */
 	constructor({ press, audio, link, clock, onChange, onLevel, onStop }) {
@@ -51,14 +52,23 @@ export class Turn {
 
 		this.#hasRequested = link.send('ptt_request', { press: this.press })
 		if (!this.#hasRequested) return this.stop('disconnected')
-		this.#after(GRANT_TIMEOUT_MS, () => {
-			if (this.state === 'requesting') this.stop('weak')
+		this.heardFromNode()
+	}
+
+	/** The link takes 10 s to notice dead Wi-Fi, which is long to be talking to nobody. */
+	heardFromNode() {
+		const { clock } = this.#options
+		this.#cancelWatch?.()
+		this.#cancelWatch = clock.after(FLOOR_EXPIRY_MS, () => {
+			// If it was this phone that stalled, the node's word is waiting to be read.
+			this.#cancelWatch = clock.after(BACKLOG_MS, () => this.stop('weak'))
 		})
 	}
 
 	grant() {
 		if (this.state !== 'requesting') return
 		this.state = 'transmitting'
+		this.heardFromNode()
 		this.startedAt = this.#options.clock.now()
 		for (const frame of this.#held.splice(0)) this.#onFrame(frame)
 		this.#after(MAX_TALK_MS, () => this.stop('time'))
@@ -69,6 +79,13 @@ export class Turn {
 			})
 		}
 		this.#options.onChange()
+	}
+
+	/** The node says 'silent' when no audio came: either none was made, or none got through. */
+	deny(reason, talker) {
+		if (reason !== 'silent') return this.stop(reason, talker)
+		const quietMs = this.#options.clock.monotonic() - this.#lastFrameAt
+		this.stop(quietMs > FLOOR_EXPIRY_MS / 2 ? 'unavailable' : 'weak')
 	}
 
 	release() {
@@ -86,6 +103,7 @@ export class Turn {
 		if (this.state === 'over') return
 		if (!cause) this.#framer.flush()
 		this.state = 'over'
+		this.#cancelWatch?.()
 		for (const cancel of this.#timers) cancel()
 		if (this.#hasRequested) this.#options.link.send('ptt_release', {})
 		this.#closeMicrophone?.()
@@ -94,6 +112,7 @@ export class Turn {
 	}
 
 	#onFrame(frame) {
+		this.#lastFrameAt = this.#options.clock.monotonic()
 		if (this.state === 'requesting') this.#held.push(frame)
 		if (this.state !== 'transmitting') return
 		this.#options.link.send('ptt_audio', { pcm: toBytes(frame) })

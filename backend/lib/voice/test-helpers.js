@@ -1,118 +1,72 @@
-import { EventEmitter } from 'eventemitter3'
-import * as v from 'valibot'
-import { createStore } from 'zustand/vanilla'
+import assert from 'node:assert/strict'
 import { VirtualAudio } from '../../../cli/phone/virtual-audio.js'
-import { toNode, toPhone } from '../../../src/voice/events.js'
-import { createVoice as createPhoneVoice } from '../../../src/voice/index.js'
-import { memoryMesh } from '../../../testing/mesh.js'
-import { seededRandom } from '../emulator/seeded-random.js'
-import { createVoice } from './index.js'
+import { createClient } from '../../../src/client/create-client.js'
+import { PASSPHRASE, defer } from '../../../testing/index.js'
+import { memoryStorage } from '../../../testing/memory-ports.js'
+import { World } from '../../../testing/simulation/world.js'
 
-const WIFI_MS = 2
 /** Long enough for the probes to have measured each link. */
-const SETTLE_MS = 10_000
+const SETTLE_MS = 8000
 
-function phoneHub() {
-	const hub = new EventEmitter()
-	const members = new Set()
-	const handlers = {}
-	return Object.assign(hub, {
-		members,
-		handlers,
-		list: () => [...members],
-		handle: (event, handler) => (handlers[event] = handler),
-		broadcast(event, fields, { except } = {}) {
-			for (const phone of members)
-				if (phone !== except) phone.send(event, fields)
-		},
-	})
-}
-
-async function joinPhone({ hub, clock, deviceId, callsign, audio }) {
-	const events = new EventEmitter()
-	const overWifi = (table, deliver) => (event, fields) => {
-		const checked = v.parse(v.object(table[event].fields), fields)
-		if (phone.hasWifi) clock.after(WIFI_MS, () => deliver(event, checked))
-		return true
-	}
-	const connection = {
-		deviceId,
-		callsign,
-		send: overWifi(toPhone, (event, fields) => events.emit(event, fields)),
-	}
-	const link = {
-		isConnected: true,
-		on: (event, handler) => events.on(event, handler),
-		onDisconnected: (handler) => events.on('disconnected', handler),
-		send: overWifi(toNode, (event, fields) => {
-			phone.sent.push(event)
-			hub.handlers[event](connection, fields)
-		}),
-	}
+async function addPhone(t, world, index, callsign, audio) {
 	const phone = {
 		audio,
-		link,
-		hasWifi: true,
-		sent: [],
 		states: [],
 		heard: [],
 		notices: [],
+		/** The events that it has sent its node. */
+		sent: [],
 		talk: () => phone.voice.store.getState(),
 		speak: (samples) => audio.speak(phone.voice, samples),
-		disconnect() {
-			phone.hasWifi = link.isConnected = false
-			hub.members.delete(connection)
-			hub.emit('left', connection)
-			events.emit('disconnected')
-		},
+		/** Neither end is told, as when walking out of range. */
+		loseWifi: () => world.wifi.sever(phone),
 	}
-	phone.voice = await createPhoneVoice({
-		ports: { audio },
-		clock,
-		link,
-		features: { roster: { store: createStore(() => ({ members: {} })) } },
-		notify: (text) => phone.notices.push(text),
-		emit: (_, heard) =>
-			phone.heard.push({
-				...heard,
-				samples: audio.take(heard.playsFrom, heard.playsUntil),
-			}),
+	const client = await createClient({
+		...memoryStorage(),
+		audio,
+		crypto: world.crypto,
+		clock: world.clock,
+		openSocket: (url) => world.wifi.open(phone, url),
+		reportError: (error) => world.errors.push(error.stack),
 	})
-	phone.voice.store.subscribe(({ state }, before) => {
+	defer(t, client.close)
+	await client.profile.update({ callsign })
+	await client.team.enterPassphrase(PASSPHRASE, { create: true })
+	await world.advanceUntil(() => index === 0 || world.nodes[index].team.record)
+	client.link.connect(world.addressOf(index))
+
+	const { link, voice, events } = client
+	const send = link.send.bind(link)
+	link.send = (event, fields) => phone.sent.push(event) && send(event, fields)
+	events.on('notice', ({ text }) => phone.notices.push(text))
+	events.on('heard', (heard) => {
+		const samples = audio.take(heard.playsFrom, heard.playsUntil)
+		phone.heard.push({ ...heard, samples })
+	})
+	voice.store.subscribe(({ state }, before) => {
 		if (state !== before.state) phone.states.push(state)
 	})
-	hub.members.add(connection)
-	hub.emit('admitted', connection)
-	return phone
+	await world.advanceUntil(() => link.isConnected)
+	return Object.assign(phone, { client, voice })
 }
 
-/** The voice of phones and nodes over the real mesh layer, in memory and on a manual clock. */
-export async function voiceMesh(t, options = {}) {
-	const mesh = await memoryMesh({
-		...options,
-		conditions: { delayMs: 5, kbps: 1000, ...options.conditions },
+/** A chain of real nodes on a manual clock. The first phone joins node 0, which makes the team. */
+export async function startChannel(t, { size = 1, conditions, ...rest } = {}) {
+	const pairs = Array.from({ length: size - 1 }, (_, at) => [at, at + 1])
+	const radio = { delayMs: 5, kbps: 1000, ...conditions }
+	const world = await World.start(t, {
+		size,
+		pairs,
+		conditions: radio,
+		...rest,
 	})
-	const { clock, meshes } = mesh
-	const random = seededRandom(options.seed ?? 1)
-	const crypto = {
-		randomBytes: (length) => Uint8Array.from({ length }, () => random() * 256),
+	t.after(() => assert.deepEqual(world.errors, []))
+	const { clock } = world
+	if (size > 1) await clock.advance(SETTLE_MS)
+	return {
+		world,
+		clock,
+		phoneOn: (index, callsign, audio = new VirtualAudio({ clock })) =>
+			addPhone(t, world, index, callsign, audio),
 	}
-	const hubs = meshes.map(phoneHub)
-	for (const [index, phones] of hubs.entries()) {
-		const node = await createVoice({
-			mesh: meshes[index],
-			phones,
-			clock,
-			crypto,
-		})
-		t.after(node.close)
-	}
-	await clock.advance(options.settleMs ?? SETTLE_MS)
-
-	let count = 0
-	const phoneOn = (index, callsign, audio = new VirtualAudio({ clock })) => {
-		const deviceId = String(++count).padStart(16, '0')
-		return joinPhone({ hub: hubs[index], clock, deviceId, callsign, audio })
-	}
-	return { ...mesh, phoneOn }
 }

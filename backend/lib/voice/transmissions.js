@@ -91,6 +91,9 @@ export class LocalTransmission extends Transmission {
 		this.phone.send('floor_granted', { press: this.#press })
 		this.relay.originate({ deviceId, callsign })
 		this.audience.announce(this.talker)
+		this.clock.every(FLOOR_EXPIRY_MS / 3, () => {
+			if (!this.hasEnded) this.phone.send('floor_kept', { press: this.#press })
+		})
 		this.clock.after(MAX_TALK_MS, () => this.revoke('time'))
 	}
 
