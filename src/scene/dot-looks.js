@@ -1,40 +1,58 @@
 import { formatDuration } from '../geo/age.js'
 import { lineColor, STALE_COLOR } from './colors.js'
+import { RANKS } from './ranks.js'
 import { circleShape, collection } from './shapes.js'
+import { projectorFor } from './viewport.js'
 
 export const DOT_RADIUS = 12
+export const SMALL_DOT_RADIUS = 8
+/** With less screen than this for each dot, they are drawn small and without pointers. */
+const ROOM_PER_DOT_PIXELS = 8000
 export const SOURCE_NAMES = { lora: 'LoRa', tak: 'TAK' }
 /** Finer turns than this are GPS noise, and each one would redraw the pin. */
 const HEADING_STEP = 10
 /** With more trails than this, thinner lines keep them apart. */
 const CROWD = 25
 
-/** Lower comes first in the contest for labels, and is drawn on top. */
 function rankOf(dot, { selectedId, talkerId }) {
-	if (dot.id === selectedId) return 0
-	if (dot.id === talkerId) return 1
-	if (dot.isOwn) return 2
-	return dot.status === 'live' ? 4 : 3
+	if (dot.id === selectedId) return RANKS.selected
+	if (dot.id === talkerId) return RANKS.talker
+	if (dot.isOwn) return RANKS.own
+	return dot.status === 'live' ? RANKS.live : RANKS.stale
 }
 
 /** A hidden dot comes back, hollow, only while it is selected: that is where to start searching. */
 export const isShown = (dot, { selectedId }) =>
 	dot.status !== 'hidden' || dot.id === selectedId
 
-export function describeDot(dot, look, { now, bearing }) {
+export function isCrowded(dots, view) {
+	const project = projectorFor(view)
+	const onScreen = dots.filter(({ glide }) => {
+		const { x, y } = project(glide.target)
+		return x >= 0 && y >= 0 && x <= view.width && y <= view.height
+	})
+	return onScreen.length * ROOM_PER_DOT_PIXELS > view.width * view.height
+}
+
+export function describeDot(dot, look, { now, bearing, crowded }) {
 	const { track, identity, status } = dot
 	const isLive = status === 'live'
-	const heading = isLive ? track.fix.heading : null
+
 	const talking = dot.id === look.talkerId
 	const rank = rankOf(dot, look)
+	const standsOut = rank < RANKS.live
+	const isSmall = crowded && !standsOut
+	const heading = isLive && !isSmall ? track.fix.heading : null
 	const age = isLive
 		? undefined
 		: formatDuration(track.fixAgeMs(now)) + (track.ageIsFloor ? '+' : '')
 	return {
 		point: dot.glide.target,
-		radius: DOT_RADIUS,
+		place: () => dot.drawn,
+		radius: isSmall ? SMALL_DOT_RADIUS : DOT_RADIUS,
+		isTerse: crowded,
 		huddles: true,
-		insists: rank <= 3,
+		insists: standsOut,
 		line: {
 			text: dot.isOwn ? 'You' : identity.label,
 			detail: age ?? SOURCE_NAMES[track.source],
@@ -45,6 +63,7 @@ export function describeDot(dot, look, { now, bearing }) {
 			kind: dot.isOwn ? 'own' : 'teammate',
 			name: identity.label,
 			color: isLive ? identity.color : STALE_COLOR,
+			isSmall,
 			isGuest: track.source !== 'mesh',
 			status,
 			heading:

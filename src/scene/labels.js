@@ -80,8 +80,13 @@ function sized(lines) {
 }
 
 /** What a pin's label could say, fullest first. */
-function wordings({ line }, members) {
+function wordings({ line, isTerse }, members) {
 	if (members.length === 1) return [sized([line])]
+	const count = `+${members.length - 1}`
+	const short = sized([
+		{ ...line, detail: line.detail ? `${line.detail} ${count}` : count },
+	])
+	if (isTerse) return [short]
 	const shown =
 		members.length > MAX_HUDDLE_LINES ? MAX_HUDDLE_LINES - 1 : members.length
 	const lines = members
@@ -89,7 +94,7 @@ function wordings({ line }, members) {
 		.map((each) => ({ ...each.line, color: each.pin.color }))
 	if (shown < members.length)
 		lines.push({ text: '', detail: `+${members.length - shown} more` })
-	return [sized(lines), sized([{ ...line, detail: `+${members.length - 1}` }])]
+	return [sized(lines), short]
 }
 
 const around = ({ x, y }, radius) => ({
@@ -180,14 +185,20 @@ export function layOutLabels(
 		const rules = [(other) => other.item !== item]
 		if (item.insists) rules.push((other) => !other.item)
 		const lastSide = previous.get(item.pin.id)?.label?.side
+		// A label keeps its side, unless that is a corner, which reads less well.
+		const sides = lastSide?.includes(0) ? [lastSide, ...SIDES] : SIDES
 		const reaches = reachesOf(item, members)
 		for (const blocks of rules) {
 			for (const wording of wordings(item, members)) {
 				for (const reach of reaches) {
-					for (const side of reach
-						? [lastSide ?? SIDES[0], ...SIDES]
-						: [CENTRE]) {
+					for (const side of reach ? sides : [CENTRE]) {
 						const label = labelAt(side, reach, wording)
+						// Above or below a pin at the screen's edge, it may slide along to fit.
+						if (mustShow && !side[0])
+							label.x = Math.max(
+								Math.ceil(-item.x),
+								Math.min(label.x, Math.floor(width - item.x - label.width)),
+							)
 						const box = {
 							x: item.x + label.x,
 							y: item.y + label.y,

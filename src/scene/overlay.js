@@ -2,13 +2,13 @@ import { cornersOf, MIN_ZONE_POINTS } from '../annotations/fields.js'
 import { bearing, destination, distance } from '../geo/sphere.js'
 import { formatBearing, formatDistance } from '../geo/units.js'
 import { lineColor, MAP_COLORS } from './colors.js'
+import { RANKS } from './ranks.js'
 import { areaShape, lineShape } from './shapes.js'
 
 export const MARKER_RADIUS = 16
 export const NODE_RADIUS = 14
 export const VERTEX_RADIUS = 8
 export const PLACE_RADIUS = 6
-const RANKS = { tool: 0, marker: 5, node: 6, note: 7, zone: 8, place: 9 }
 /** Enough for a long great circle to show its curve. */
 const ARC_STEPS = 32
 
@@ -20,8 +20,14 @@ const note = (id, point, text, rank = RANKS.note) => ({
 	point,
 	radius: 0,
 	line: { text },
-	insists: rank === RANKS.tool,
-	pin: { id, kind: 'note', inert: true, selected: rank === RANKS.tool, rank },
+	insists: rank === RANKS.selected,
+	pin: {
+		id,
+		kind: 'note',
+		inert: true,
+		selected: rank === RANKS.selected,
+		rank,
+	},
 })
 
 function markerItem({ id, title, icon, lat, lon }, selected) {
@@ -36,7 +42,7 @@ function markerItem({ id, title, icon, lat, lon }, selected) {
 			name: title,
 			icon,
 			selected,
-			rank: selected ? RANKS.tool : RANKS.marker,
+			rank: selected ? RANKS.selected : RANKS.marker,
 		},
 	}
 }
@@ -64,7 +70,7 @@ function drawZone({ id, name, points, color }, selected, theme) {
 		kind: 'zone',
 		name,
 		selected,
-		rank: selected ? RANKS.tool : RANKS.zone,
+		rank: selected ? RANKS.selected : RANKS.zone,
 	}
 	return {
 		shapes: [areaShape(corners, look)],
@@ -116,7 +122,12 @@ function drawTool({ name, points }, units, theme) {
 	const items = points.map((point, i) => ({
 		point,
 		radius: VERTEX_RADIUS,
-		pin: { id: `vertex-${i}`, kind: 'vertex', inert: true, rank: RANKS.tool },
+		pin: {
+			id: `vertex-${i}`,
+			kind: 'vertex',
+			inert: true,
+			rank: RANKS.selected,
+		},
 	}))
 	if (points.length < 2) return { items, shapes: [] }
 	if (name === 'zone') {
@@ -137,7 +148,12 @@ function drawTool({ name, points }, units, theme) {
 	return {
 		items: [
 			...items,
-			note('leg', midpoint(from, to), describeLeg(from, to, units), RANKS.tool),
+			note(
+				'leg',
+				midpoint(from, to),
+				describeLeg(from, to, units),
+				RANKS.selected,
+			),
 		],
 		shapes: [lineShape(arc, look)],
 	}

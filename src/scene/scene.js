@@ -3,7 +3,13 @@ import { Scope } from '../clock/scope.js'
 import { Camera } from './camera.js'
 import { hiddenBoxes } from './clear-areas.js'
 import { MAP_COLORS } from './colors.js'
-import { accuracyShape, describeDot, isShown, trailLooks } from './dot-looks.js'
+import {
+	accuracyShape,
+	describeDot,
+	isCrowded,
+	isShown,
+	trailLooks,
+} from './dot-looks.js'
 import { Dots } from './dots.js'
 import { drawGrid, planGrid } from './grid.js'
 import { PinBoard } from './pin-board.js'
@@ -215,16 +221,15 @@ export class Scene {
 		this.#headsAreDue = true
 		this.camera.keepTeamInView()
 		const { view, restingView, controls } = this.camera.store.getState()
+		const dots = [...this.#dots.values()].filter((dot) =>
+			isShown(dot, this.#look),
+		)
 		const moment = {
 			now: this.#client.positions.book.now(),
 			bearing: view.bearing,
+			crowded: isCrowded(dots, view),
 		}
-		const dotItems = [...this.#dots.values()]
-			.filter((dot) => isShown(dot, this.#look))
-			.map((dot) => ({
-				...describeDot(dot, this.#look, moment),
-				place: () => dot.drawn,
-			}))
+		const dotItems = dots.map((dot) => describeDot(dot, this.#look, moment))
 		this.pins.arrange(
 			[...this.#overlayItems, ...dotItems],
 			view,

@@ -22,7 +22,10 @@ function usePermission(isVisible) {
 		getLocationPermission()
 			.then((state) => state === 'undetermined' && requestLocationPermission())
 			.catch(showError)
-		return unsubscribe
+		return () => {
+			unsubscribe()
+			notePermission(null)
+		}
 	}, [])
 	// It can be changed in the phone's settings.
 	useEffect(() => {

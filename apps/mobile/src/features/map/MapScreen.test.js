@@ -26,6 +26,8 @@ jest.mock('@/features/layers/use-layer-sources', () => ({
 	useLayerSources: jest.fn(),
 }))
 
+jest.useFakeTimers()
+
 const HERE = { lat: 46.2836, lon: 13.8867 }
 const BRAVO = 'b000000000000000'
 const HIDDEN_TOO = { includeHiddenElements: true }

@@ -96,7 +96,7 @@ export function MapControls({ camera, layers, failure, panels }) {
 						</>
 					)}
 				</View>
-				<ScaleBar camera={camera} layers={layers} />
+				{!sheet && <ScaleBar camera={camera} layers={layers} />}
 				<View style={styles.stack} onLayout={measureCorner('right')}>
 					{!sheet && (
 						<>
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
 		right: space.md,
 		flexDirection: 'row',
 		alignItems: 'flex-end',
+		justifyContent: 'space-between',
 		gap: space.md,
 	},
 	stack: { ...passThrough, alignItems: 'center', gap: space.md },

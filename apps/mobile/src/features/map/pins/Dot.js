@@ -1,4 +1,4 @@
-import { DOT_RADIUS } from '@core/scene/dot-looks'
+import { DOT_RADIUS, SMALL_DOT_RADIUS } from '@core/scene/dot-looks'
 import { StyleSheet, View } from 'react-native'
 import { makeStyles, radius } from '@/theme'
 
@@ -17,7 +17,8 @@ const triangle = (halfWidth, height, top) => ({
 /** A teammate or this phone. Shape says what color cannot: a ring for you, a square for a guest, hollow when lost. */
 export function Dot({ pin }) {
 	const styles = useStyles()
-	const { color, heading, kind, isGuest, status, selected, talking } = pin
+	const { color, heading, kind, isGuest, isSmall, status, selected, talking } =
+		pin
 	return (
 		<>
 			{(selected || talking) && (
@@ -41,6 +42,7 @@ export function Dot({ pin }) {
 				style={[
 					styles.disc,
 					isGuest && styles.guest,
+					isSmall && styles.small,
 					{ backgroundColor: color },
 				]}
 				testID={`status-${status}`}
@@ -63,7 +65,8 @@ const useStyles = makeStyles(({ colors }) => ({
 		borderColor: colors.onTeam,
 		boxShadow: '0 1px 3px rgba(14, 17, 22, 0.5)',
 	},
-	guest: { borderRadius: 6 },
+	guest: { borderRadius: 5 },
+	small: { margin: DOT_RADIUS - SMALL_DOT_RADIUS, borderWidth: 2 },
 	core: {
 		width: 7,
 		height: 7,

@@ -5,6 +5,7 @@ import {
 	PLACE_RADIUS,
 	VERTEX_RADIUS,
 } from '@core/scene/overlay'
+import { RANKS } from '@core/scene/ranks'
 import RadioTower from 'lucide-react-native/icons/radio-tower'
 import { memo } from 'react'
 import { View } from 'react-native'
@@ -43,7 +44,6 @@ const KINDS = {
 	zone: { radius: 1, testID: ({ name }) => `zone-${name}` },
 	note: { radius: 1, testID: ({ id }) => `note-${id}` },
 }
-const TOP_RANK = 10
 
 /** The same views on every renderer. `Anchor` is the renderer's way to hold one to the ground. */
 export const Pins = memo(function Pins({ scene, Anchor }) {
@@ -62,7 +62,7 @@ const Pin = memo(function Pin({ pin, scene, Anchor }) {
 			scene={scene}
 			id={pin.id}
 			size={size}
-			zIndex={2 * (TOP_RANK - pin.rank) + (pin.label ? 1 : 0)}
+			zIndex={2 * (RANKS.place - pin.rank) + (pin.label ? 1 : 0)}
 		>
 			<View
 				aria-hidden

@@ -8,11 +8,11 @@ const ageText = (ms, isFloor) =>
 /** How far a teammate's dot can be trusted. The fix and the contact are told apart once they differ. */
 export function describeAges({ fixAgeMs, contactAgeMs, ageIsFloor }) {
 	if (contactAgeMs === null) return 'No position yet'
-	const heard = `phone heard ${ageText(contactAgeMs, ageIsFloor)}`
-	if (fixAgeMs === null) return `No GPS fix · ${heard}`
+	const heard = `Phone heard ${ageText(contactAgeMs, ageIsFloor)}`
+	if (fixAgeMs === null) return `No GPS fix\n${heard}`
 	const seen = `Last seen ${ageText(fixAgeMs, ageIsFloor)}`
 	return fixAgeMs - contactAgeMs > STILL_INTERVAL_MS
-		? `${seen} · ${heard}`
+		? `${seen}\n${heard}`
 		: seen
 }
 
