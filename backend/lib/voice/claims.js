@@ -1,3 +1,5 @@
+import { MAX_TALK_MS } from '../../../src/voice/limits.js'
+
 /** Leaves room below a fresh draw for the claims that give way to it. */
 const MIN_DRAW = 256
 const REMEMBERED = 32
@@ -14,23 +16,25 @@ export function outranks(a, b) {
 /** Makes this node's claims to the floor, from what it saw become of earlier ones. */
 export class Claims {
 	#origin
+	#clock
 	#randomBytes
 	#round = 0
 	/** A claim that went quiet without ending. Its talker may well be going on. */
 	#unfinished
 	#ended = []
 
-	constructor({ origin, randomBytes }) {
+	constructor({ origin, clock, randomBytes }) {
+		this.#clock = clock
 		this.#origin = origin
 		this.#randomBytes = randomBytes
 	}
 
 	next() {
 		const origin = this.#origin
-		if (this.#unfinished) {
+		const unfinished = this.#unfinished
+		if (unfinished?.draw > 0 && this.#clock.monotonic() < unfinished.until) {
 			// A node that has only lost touch must not take the floor from the whole team.
-			const { round, draw } = this.#unfinished
-			return { round, draw: Math.max(0, draw - 1), origin }
+			return { round: unfinished.round, draw: --unfinished.draw, origin }
 		}
 		const [high, low] = this.#randomBytes(2)
 		const draw = Math.max(MIN_DRAW, high * 256 + low)
@@ -45,7 +49,10 @@ export class Claims {
 	}
 
 	markExpired(claim) {
-		this.#unfinished = claim
+		this.#unfinished = {
+			...claim,
+			until: this.#clock.monotonic() + MAX_TALK_MS,
+		}
 	}
 
 	hasEnded(claim) {

@@ -9,7 +9,7 @@ export class Floor {
 
 	constructor({ mesh, phones, clock, codec, randomBytes }) {
 		this.#parts = { mesh, phones, clock, codec }
-		this.#claims = new Claims({ origin: mesh.nodeId, randomBytes })
+		this.#claims = new Claims({ origin: mesh.nodeId, clock, randomBytes })
 	}
 
 	/** The transmission that holds the floor, if any does. */

@@ -86,6 +86,24 @@ test('the floor is free 1.5 s after its talker’s node dies', async (t) => {
 	assert.equal(bravo.talk().state, 'transmitting')
 })
 
+test('after a talker’s node dies, each later transmission is heard', async (t) => {
+	const { clock, world, phoneOn } = await startChannel(t, { size: 3 })
+	const alpha = await phoneOn(0, 'Alpha')
+	const [bravo, far] = [await phoneOn(1, 'Bravo'), await phoneOn(2, 'Charlie')]
+	alpha.voice.press()
+	await clock.advance(500)
+	await world.stopNode(0)
+	for (let talk = 0; talk < 3; talk++) {
+		await clock.advance(2000)
+		bravo.speak(makeSpeech(300))
+	}
+	await clock.advance(2000)
+	assert.deepEqual(
+		far.heard.map(({ callsign }) => callsign),
+		['Alpha', 'Bravo', 'Bravo', 'Bravo'],
+	)
+})
+
 test('an answer can follow at once, and cuts nothing from the question', async (t) => {
 	const { clock, world, phoneOn } = await startChannel(t, { size: 3 })
 	const alpha = await phoneOn(0, 'Alpha')

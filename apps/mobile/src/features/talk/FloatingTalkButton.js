@@ -3,34 +3,51 @@ import { useIsFocused } from 'expo-router'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
+import { audioStatus } from '@/platform/audio'
 import { makeStyles, radius, space } from '@/theme'
 import { Text } from '@/ui'
-import { describeTalk } from './describe-talk'
+import { SILENCED_CAUSE, describeTalk, isTalking } from './describe-talk'
 import { HoldButton } from './HoldButton'
 
 const SIZE = 72
+
+/** What is worth covering a piece of the map for. */
+function newsOf(talk, isSilenced) {
+	if (talk.reason) return describeTalk(talk)
+	if (isTalking(talk)) {
+		const detail = talk.linkQuality !== 'good' && TEXTS.linkTooWeak
+		return { ...describeTalk(talk), detail }
+	}
+	if (talk.talker) {
+		const detail =
+			talk.muted || isSilenced ? 'is talking, unheard' : 'is talking'
+		return { title: talk.talker, tone: 'success', detail }
+	}
+	if (isSilenced)
+		return { title: 'Sound is off', tone: 'warning', detail: SILENCED_CAUSE }
+	return talk.muted && describeTalk(talk)
+}
 
 export function FloatingTalkButton() {
 	const styles = useStyles()
 	const isFocused = useIsFocused()
 	const talk = useStore(useClient().voice.store)
-	const { title, tone } = describeTalk(talk)
-	const hasNews = talk.state !== 'idle' || talk.reason || talk.muted
-	const isWeak = talk.linkQuality !== 'good' && talk.state === 'transmitting'
+	const isSilenced = useStore(audioStatus, (status) => status.isSilenced)
+	const news = isFocused && newsOf(talk, isSilenced)
 
 	return (
 		<View>
 			<View style={styles.beside} role="status" aria-live="polite">
-				{isFocused && hasNews ? (
+				{news ? (
 					<View style={styles.pill} testID="ptt-floating-status">
-						<Text variant="label" color={tone} maxFontSizeMultiplier={1.3}>
-							{title}
+						<Text variant="label" color={news.tone} maxFontSizeMultiplier={1.3}>
+							{news.title}
 						</Text>
-						{isWeak && (
-							<Text variant="caption" color="warning">
-								{TEXTS.linkTooWeak}
+						{news.detail ? (
+							<Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+								{news.detail}
 							</Text>
-						)}
+						) : null}
 					</View>
 				) : null}
 			</View>
@@ -51,7 +68,7 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
 		position: 'absolute',
 		right: SIZE + space.md,
 		bottom: 0,
-		width: 180,
+		width: 188,
 		minHeight: SIZE,
 		alignItems: 'flex-end',
 		justifyContent: 'center',
@@ -59,7 +76,7 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
 	},
 	pill: {
 		maxWidth: '100%',
-		paddingHorizontal: space.md,
+		paddingHorizontal: space.lg,
 		paddingVertical: space.sm,
 		borderRadius: radius.lg,
 		backgroundColor: colors.background,

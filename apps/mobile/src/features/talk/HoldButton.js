@@ -17,7 +17,19 @@ const LOOKS = {
 	requesting: { fill: 'muted', icon: Mic, label: 'Keep holding' },
 	transmitting: { fill: 'danger', icon: Mic, label: 'Let go to end' },
 	receiving: { fill: 'success', icon: Volume2, label: 'Listening' },
-	blocked: { fill: 'warning', icon: MicOff, label: 'Not sending' },
+	blocked: {
+		fill: 'warningSurface',
+		ink: 'warning',
+		icon: MicOff,
+		label: 'Not sending',
+	},
+	// Still pressable, so that a press can say why it is refused.
+	offline: {
+		fill: 'surface',
+		ink: 'muted',
+		icon: MicOff,
+		label: 'Hold to talk',
+	},
 }
 /** A gloved thumb wanders, and must not drop the floor when it does. */
 const RETENTION = 200
@@ -36,16 +48,18 @@ export function HoldButton({
 }) {
 	const styles = useStyles()
 	const { colors } = useTheme()
-	const { voice } = useClient()
+	const { voice, link } = useClient()
+	const isConnected = useStore(link.store, ({ state }) => state === 'connected')
 	const talk = useStore(voice.store)
-	const { fill, icon, label } = LOOKS[talk.state]
+	const look = talk.state === 'idle' && !isConnected ? 'offline' : talk.state
+	const { fill, ink = 'onPrimary', icon, label } = LOOKS[look]
 	const hold = useHold(voice, isActive)
 	const isMutedTalker = talk.state === 'receiving' && talk.muted
 	useSpaceBar(voice, isActive)
 
 	return (
 		<View style={{ width: size, height: size }}>
-			{isActive && (talk.state === 'transmitting' || talk.talker) ? (
+			{isActive && (look === 'transmitting' || look === 'receiving') ? (
 				<LevelHalo size={size} width={haloWidth} color={colors[fill]} />
 			) : null}
 			<Pressable
@@ -63,6 +77,7 @@ export function HoldButton({
 				style={({ pressed }) => [
 					styles.button,
 					{ backgroundColor: colors[fill] },
+					look === 'blocked' && styles.outlined,
 					pressed && styles.pressed,
 					style,
 				]}
@@ -72,7 +87,7 @@ export function HoldButton({
 					<Text
 						tabular
 						variant="title"
-						color="onPrimary"
+						color={ink}
 						allowFontScaling={false}
 						style={{ fontSize: size * 0.36, lineHeight: size * 0.44 }}
 					>
@@ -82,11 +97,11 @@ export function HoldButton({
 					<Icon
 						icon={isMutedTalker ? VolumeOff : icon}
 						size={Math.round(16 + size / 4.5)}
-						color="onPrimary"
+						color={ink}
 					/>
 				)}
 				{labelled && (
-					<Text variant="heading" color="onPrimary" maxFontSizeMultiplier={1.2}>
+					<Text variant="heading" color={ink} maxFontSizeMultiplier={1.2}>
 						{isMutedTalker ? 'Muted' : label}
 					</Text>
 				)}
@@ -116,7 +131,7 @@ function useHold(voice, isActive) {
 	}
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ colors }) => ({
 	button: {
 		flex: 1,
 		alignItems: 'center',
@@ -126,5 +141,6 @@ const useStyles = makeStyles(() => ({
 		userSelect: 'none',
 		touchAction: 'none',
 	},
+	outlined: { borderWidth: 3, borderColor: colors.warning },
 	pressed: { transform: [{ scale: 0.96 }] },
 }))

@@ -1,21 +1,17 @@
 import { TEXTS } from '@core/texts'
 import SignalLow from 'lucide-react-native/icons/signal-low'
 import VolumeOff from 'lucide-react-native/icons/volume-off'
-import { Platform } from 'react-native'
 import { useStore } from 'zustand'
 import { useClient } from '@/client/ClientProvider'
 import { LinkBanner } from '@/features/link/LinkBanner'
 import { audioStatus, joinChannel } from '@/platform/audio'
 import { Banner } from '@/ui'
+import { SILENCED_CAUSE } from './describe-talk'
 
 const WEAK_DETAILS = {
 	weak: 'Teammates on other nodes may not hear you.',
 	unusable: 'Voice cannot get through. A message still may.',
 }
-const SILENCED_DETAIL =
-	Platform.OS === 'web'
-		? 'The browser needs a tap first.'
-		: 'A call or another app has the speaker.'
 
 /** The one thing that most stands in the way of talking or hearing. */
 export function TalkBanners() {
@@ -31,7 +27,7 @@ export function TalkBanners() {
 				tone="warning"
 				icon={VolumeOff}
 				text="Sound is off"
-				detail={SILENCED_DETAIL}
+				detail={SILENCED_CAUSE}
 				action={{ label: 'Turn on', onPress: joinChannel }}
 				testID="ptt-silenced"
 			/>

@@ -21,7 +21,7 @@ function detailOf(talk) {
 	if (talk.secondsLeft) return 'Finish up, then press again.'
 	if (talk.state === 'transmitting') return 'Speak now.'
 	if (talk.muted) return 'You will not hear your team.'
-	if (talk.talker) return 'Wait for the tone, then answer.'
+	if (talk.talker) return 'Answer when the channel clears.'
 	if (!talk.lastHeard) return 'Hold the button and speak after the tone.'
 	const { callsign, at } = talk.lastHeard
 	return `Last heard: ${callsign}, ${timeOfDay(at)}`

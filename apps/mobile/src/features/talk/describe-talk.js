@@ -1,4 +1,5 @@
 import { TEXTS } from '@core/texts'
+import { Platform } from 'react-native'
 
 /** What is happening on the channel, in the words and colour that every view of it uses. */
 export function describeTalk({ state, talker, reason, secondsLeft, muted }) {
@@ -25,3 +26,8 @@ export const adviceFor = (reason) =>
 
 export const isTalking = ({ state }) =>
 	state === 'requesting' || state === 'transmitting'
+
+export const SILENCED_CAUSE =
+	Platform.OS === 'web'
+		? 'The browser needs a tap first.'
+		: 'A call or another app has the speaker.'

@@ -37,6 +37,9 @@ export function useSpaceBar(voice, isEnabled) {
 			if (!isMeantForTalk(event)) return
 			swallow(event)
 			if (event.repeat) return
+			// Or the key would draw a focus ring round whatever was last clicked.
+			if (!hasTabbed && event.target.matches('a, [role=tab]'))
+				event.target.blur()
 			isDown = true
 			voice.press()
 		}
