@@ -2,7 +2,6 @@ import { loraReach } from '../nodes/selectors.js'
 import { preparePhoto } from '../photos/sealed-photo.js'
 import { PhotoUploads } from '../photos/uploads.js'
 import { parseField } from '../profile/fields.js'
-import { HISTORY_MS } from '../protocol/limits.js'
 import { captionField, messageField } from './fields.js'
 import { encodeMessage } from './message-body.js'
 import { isFromDevice } from './message-ids.js'
@@ -38,14 +37,20 @@ export class OwnMessages {
 		})
 	}
 
-	/** Photos are offered to each new node, for as long as nodes keep them. */
-	resume() {
-		return this.#thread.run(async (tx) => {
-			for (const photo of await offered.all(tx)) {
-				const age = this.#context.clock.now() - photo.createdAt
-				if (!photo.uploaded || age <= HISTORY_MS) this.#uploads.add(photo)
-			}
-		})
+	/** A photo is offered to each new node for as long as its message is. */
+	async resume() {
+		const { outbox } = this.#context
+		const photos = await this.#thread.run(offered.all)
+		const isCurrent = await Promise.all(
+			photos.map(({ id, uploaded }) => !uploaded || outbox.isOffered(id)),
+		)
+		const expired = []
+		for (const [index, photo] of photos.entries()) {
+			if (isCurrent[index]) this.#uploads.add(photo)
+			else expired.push(photo.id)
+		}
+		// A full phone must still start. It tidies up at a later start.
+		await this.#thread.run((tx) => offered.remove(tx, expired)).catch(() => {})
 	}
 
 	uploaded() {
@@ -141,7 +146,8 @@ export class OwnMessages {
 			await this.#thread.run(async (tx) => {
 				if (jpeg) {
 					await this.#files.write(id, jpeg)
-					await this.#offer(tx, record)
+					await offered.add(tx, [transferOf(record)])
+					tx.afterwards(() => this.#uploads.add(transferOf(record)))
 				}
 				tx.alongside(() => outbox.publish(kind, body, { id }))
 				await this.#change(tx, [{ after: record }])
@@ -152,20 +158,6 @@ export class OwnMessages {
 			throw error
 		}
 		return id
-	}
-
-	async #offer(tx, record) {
-		const { createdAt } = record
-		const photo = { ...transferOf(record), createdAt }
-		const expired = (await offered.all(tx)).filter(
-			(old) => old.uploaded && createdAt - old.createdAt > HISTORY_MS,
-		)
-		await offered.remove(
-			tx,
-			expired.map(({ id }) => id),
-		)
-		await offered.add(tx, [photo])
-		tx.afterwards(() => this.#uploads.add(photo))
 	}
 
 	async #change(tx, changes) {

@@ -30,6 +30,7 @@ export async function encodeJpeg(uri, { edge, quality }) {
 
 /** The camera and the picker leave an unsealed copy, GPS tags and all, in the cache. */
 export function discardPicture(uri) {
+	if (!uri.startsWith(Paths.cache.uri)) return
 	const file = new File(uri)
-	if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete()
+	if (file.exists) file.delete()
 }

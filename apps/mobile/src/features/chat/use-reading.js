@@ -9,7 +9,8 @@ const LOOK_AFTER_MS = 120
  * says whether the newest is in view. Call `look` whenever the list moves or changes.
  */
 export function useReading(chat, list) {
-	const [view, setView] = useState({ atEnd: true })
+	const [atEnd, setAtEnd] = useState(true)
+	const [firstId, setFirstId] = useState()
 	const timer = useRef()
 	const lastSeen = useRef()
 	const appVisible = useAppVisible()
@@ -20,9 +21,10 @@ export function useReading(chat, list) {
 			const seen = visibleIds(list.current)
 			if (!seen) return
 			const { messages, hasNewer } = chat.store.getState()
-			const atEnd = !hasNewer && seen.last >= messages.at(-1)?.id
-			chat.setFollowing(atEnd)
-			setView({ atEnd, firstId: seen.first })
+			const newestInView = !hasNewer && seen.last >= messages.at(-1)?.id
+			chat.setFollowing(newestInView)
+			setAtEnd(newestInView)
+			setFirstId(seen.first)
 			if (!isAppVisible()) return
 
 			const [from, to] = span(seen, lastSeen.current)
@@ -49,7 +51,7 @@ export function useReading(chat, list) {
 		[chat],
 	)
 
-	return { ...view, look }
+	return { atEnd, firstId, look }
 }
 
 function visibleIds(list) {

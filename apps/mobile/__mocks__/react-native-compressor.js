@@ -1,0 +1,1 @@
+export const Image = { compress: jest.fn() }
