@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { startTeam, textsOf, untilMessages } from '../src/chat/test-helpers.js'
+import {
+	addBadMessages,
+	startTeam,
+	textsOf,
+	untilMessages,
+} from '../src/chat/test-helpers.js'
 import { makeJpeg } from '../src/photos/test-helpers.js'
 import { until } from '../testing/index.js'
 import {
@@ -128,6 +133,15 @@ test('one phone in a long thread', async (t) => {
 		},
 	)
 
+	await t.test('tampered and undecodable messages never show', async () => {
+		addBadMessages(node, bravo)
+		await bravo.chat.send('Still here')
+		await untilEqual(
+			async () => (await shownTexts(page)).slice(-2),
+			['Where are you?', 'Still here'],
+		)
+	})
+
 	await t.test(
 		'the counter counts characters as people do, and holds back a text that is too long',
 		async () => {
@@ -137,19 +151,6 @@ test('one phone in a long thread', async (t) => {
 			await id('composer-input').fill('a'.repeat(1001))
 			assert.equal(await id('composer-send').isEnabled(), false)
 			await id('composer-input').fill('')
-		},
-	)
-
-	await t.test(
-		'a file that is no image, and a photo over 300 KB, each get a message',
-		async () => {
-			await choosePicture(page, 'field notes', 'notes.jpg')
-			await toast('not a photo')
-			await choosePicture(
-				page,
-				makeJpeg({ width: 1280, height: 1280, noise: 255 }),
-			)
-			await toast('at most 300 KB')
 		},
 	)
 
@@ -226,6 +227,20 @@ test('one phone in a long thread', async (t) => {
 				'Roger',
 				'Radio check',
 			])
+		},
+	)
+
+	await t.test(
+		'a file that is no image, and a photo over 300 KB, each get a message',
+		async () => {
+			await openTab(page, 'chat')
+			await choosePicture(page, 'field notes', 'notes.jpg')
+			await toast('not a photo')
+			await choosePicture(
+				page,
+				makeJpeg({ width: 1280, height: 1280, noise: 255 }),
+			)
+			await toast('at most 300 KB')
 		},
 	)
 

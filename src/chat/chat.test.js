@@ -8,6 +8,7 @@ import { describeDelivery } from './delivery.js'
 import { encodeMessage, messageBody } from './message-body.js'
 import { heardMessageId } from './message-ids.js'
 import {
+	addBadMessages,
 	connect,
 	startChatPhone,
 	startTeam,
@@ -174,17 +175,7 @@ test('a full phone says so, confirms nothing, and gets the message once it has r
 
 test('a tampered or undecodable message is dropped, and the next one arrives', async (t) => {
 	const [node, alpha, bravo] = await startTeam(t, ['Alpha', 'Bravo'])
-	const body = encodeMessage({ callsign: 'Alpha', color: '#000000', text: 'x' })
-	const seal = (id, body) =>
-		sealEnvelope(alpha.ports.crypto, alpha.team.keys, {
-			kind: 'msg',
-			id: id.repeat(32),
-			sender: alpha.deviceId,
-			body,
-		})
-	const tampered = seal('1', body)
-	tampered[tampered.length - 20] ^= 1
-	node.envelopes.add([tampered, seal('2', { text: 'no array' })], {})
+	addBadMessages(node, alpha)
 	await alpha.chat.send('sound')
 	await untilMessages(bravo, 1)
 

@@ -1,4 +1,6 @@
 import { startTestNode, startTestPhone, until } from '../../testing/index.js'
+import { sealEnvelope } from '../protocol/envelope.js'
+import { encodeMessage } from './message-body.js'
 
 /** Connected phones that know each other, each with a log of its `messages` and `receipts`. */
 export async function startTeam(t, callsigns, { node, ...options } = {}) {
@@ -39,3 +41,20 @@ export const untilState = (phone, id, state) =>
 
 export const untilMessages = (phone, count) =>
 	until(() => phone.messages.length >= count)
+
+/** Hands the node one message with a flipped bit, and one whose body is no message. */
+export function addBadMessages(node, { ports, team, deviceId: sender }) {
+	const seal = (digit, body) =>
+		sealEnvelope(ports.crypto, team.keys, {
+			kind: 'msg',
+			id: digit.repeat(32),
+			sender,
+			body,
+		})
+	const tampered = seal(
+		'1',
+		encodeMessage({ callsign: 'Bad', color: '#000000', text: 'bad' }),
+	)
+	tampered[tampered.length - 20] ^= 1
+	node.envelopes.add([tampered, seal('2', { text: 'bad' })], {})
+}
