@@ -173,3 +173,22 @@ test('a far request starts over when the node restarts with another answer', asy
 	bulk.serve('file', () => after)
 	assert.ok(after.equals((await settled(world, answer)).bytes))
 })
+
+test('a new photo overtakes the old ones that a late node is still fetching', async (t) => {
+	const world = await linked(t, SLOW)
+	const { meta, bulk } = world.nodes[1]
+	await world.stopNode(0)
+	await world.stopNode(2)
+	const old = Array.from({ length: 12 }, () => blob(40_000))
+	for (const photo of old) bulk.blobs.write(photo)
+	meta.set('runningMs', 60 * 60_000)
+	await world.stopNode(1)
+	const [source, late] = [await world.startNode(1), await world.startNode(2)]
+	const countOld = () => old.filter((each) => haveAt(late, each)).length
+	await world.advanceUntil(countOld)
+
+	const fresh = blob(40_000)
+	source.bulk.blobs.write(fresh)
+	await untilWhole(world, 2, fresh)
+	assert.ok(countOld() <= 3, `${countOld()} old photos went first`)
+})

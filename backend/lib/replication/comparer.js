@@ -3,19 +3,17 @@ import { describeHoldings, readHoldings } from './messages.js'
 /** The safety net under pushes and announcements. It rides in datagrams that go anyway. */
 const DIGEST_EVERY_MS = 20_000
 const RIDE_ALONG = { reliable: false, waitMs: 6000 }
-/** Pushes can miss a node until every node has the new routes, so look twice. */
-const AFTER_NEW_ROUTES_MS = [100, 2500]
 const ANNOUNCE_GAP_MS = 250
 /** About 2 KB, so that a long list never holds up chat and fetching starts after its first part. */
 const SEGMENTS_PER_LIST = 250
 
 /**
- * Finds out what each neighbour holds. One digest settles the usual case, in which both hold the
- * same. Otherwise this node asks for the state vector of whatever changed there since it last asked.
+ * Finds out what each neighbour holds. One digest settles the usual case, in which it holds what
+ * this node does, or just did. Otherwise this node asks for the state vector of whatever
+ * changed there since it last asked.
  */
 export class Comparer {
 	#channel
-	#mesh
 	#clock
 	#segments
 	#onHoldings
@@ -23,15 +21,11 @@ export class Comparer {
 	#run
 	/** By neighbour: `{ run, version }` up to which its changes are known. */
 	#cursors = new Map()
-	/** By neighbour: this node's version when it last sent a digest. */
-	#told = new Map()
 	/** By neighbour, while announcements to it are being spaced out: the segments that wait. */
 	#toAnnounce = new Map()
-	#routeChecks = new Set()
 
 	constructor({ channel, mesh, clock, crypto, segments, onHoldings }) {
 		this.#channel = channel
-		this.#mesh = mesh
 		this.#clock = clock
 		this.#segments = segments
 		this.#onHoldings = onHoldings
@@ -43,7 +37,6 @@ export class Comparer {
 		channel.on('grown', this.#receiveHoldings, this)
 		channel.on('agreed', this.compare, this)
 		mesh.on('neighbour-up', (neighbour) => this.compare(neighbour))
-		mesh.on('routes', () => this.#checkAfterNewRoutes())
 		clock.every(DIGEST_EVERY_MS, () => {
 			for (const { id } of mesh.neighbours()) {
 				this.#sendDigest(id, false, RIDE_ALONG)
@@ -78,25 +71,10 @@ export class Comparer {
 		})
 	}
 
-	#checkAfterNewRoutes() {
-		for (const delay of AFTER_NEW_ROUTES_MS) {
-			if (this.#routeChecks.has(delay)) continue
-			this.#routeChecks.add(delay)
-			this.#clock.after(delay, () => {
-				this.#routeChecks.delete(delay)
-				for (const { id } of this.#mesh.neighbours()) {
-					const hasNews = this.#told.get(id) !== this.#segments.version
-					if (hasNews) this.#sendDigest(id, false)
-				}
-			})
-		}
-	}
-
 	#sendDigest(neighbour, wantsAnswer, options) {
 		const { version } = this.#segments
-		const digest = this.#segments.digest()
+		const digest = this.#segments.digests.current
 		const fields = { digest, run: this.#run, version, wantsAnswer }
-		if (!options) this.#told.set(neighbour, version)
 		this.#channel.send(neighbour, 'digest', fields, options)
 	}
 
@@ -105,9 +83,10 @@ export class Comparer {
 		const known = this.#cursors.get(neighbour)
 		const cursor = known?.run === run ? known : { run, version: 0 }
 		this.#cursors.set(neighbour, cursor)
-		if (digest === this.#segments.digest()) {
+		const sharedVersion = this.#segments.digests.versionOf(digest)
+		if (sharedVersion !== undefined) {
 			cursor.version = Math.max(cursor.version, version)
-			this.#segments.markAllShared()
+			this.#segments.markAllShared(sharedVersion)
 		} else if (version > cursor.version) {
 			this.#channel.send(neighbour, 'ask', { run, since: cursor.version })
 		}

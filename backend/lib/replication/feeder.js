@@ -7,13 +7,14 @@ const PAGE_BYTES = 6 * 1024
 const FIRST_PAGE_BYTES = 900
 /** Keeps the link busy between acknowledgements, while a more urgent page still goes soon. */
 const WINDOW_BYTES = 16 * 1024
+const FRESH_MS = 10 * 60_000
 
-/** Sends one neighbour the ranges that it asked for, in the bulk lane, messages before blobs. */
+/** Sends one neighbour the ranges that it asked for, in the bulk lane. */
 export class Feeder {
 	#neighbour
 	#channel
 	#history
-	/** By segment: `{ id, ranges, sentTo, inFlight }`. */
+	/** By segment: `{ id, ranges, urgency, sentTo, inFlight }`. */
 	#jobs = new Map()
 	#inFlightBytes = 0
 
@@ -31,6 +32,7 @@ export class Feeder {
 				.map(([from, to]) => [Math.max(from, start), to])
 				.filter(([from, to]) => from < to)
 			const held = this.#history.segments.get(id)
+			job.urgency = this.#urgencyOf(held)
 			const first = ranges[0]?.[0]
 			if (first >= held.floor && first < held.length) this.#jobs.set(id, job)
 			else this.#refuse(held)
@@ -41,7 +43,7 @@ export class Feeder {
 	/** Also to be called when a blob grows, since the neighbour may be waiting for its next chunk. */
 	feed() {
 		const jobs = [...this.#jobs.values()]
-		for (const job of jobs.sort((a, b) => isBlob(a.id) - isBlob(b.id))) {
+		for (const job of jobs.sort((a, b) => a.urgency - b.urgency)) {
 			while (job.ranges.length) {
 				if (this.#inFlightBytes >= WINDOW_BYTES) return
 				const page = this.#nextPage(job)
@@ -52,8 +54,18 @@ export class Feeder {
 		}
 	}
 
+	cancel(id) {
+		this.#jobs.delete(id)
+	}
+
 	stop() {
 		this.#jobs.clear()
+	}
+
+	/** Lowest first: messages, then a photo that was just sent, then older photos. */
+	#urgencyOf(segment) {
+		if (!isBlob(segment.id)) return 0
+		return this.#history.segments.ageOf(segment) < FRESH_MS ? 1 : 2
 	}
 
 	#refuse(segment) {

@@ -1,4 +1,5 @@
 import { NODE_FULL } from '../store/retention.js'
+import { audienceAfter } from './audience.js'
 import { Channel } from './channel.js'
 import { Comparer } from './comparer.js'
 import { Feeder } from './feeder.js'
@@ -26,15 +27,19 @@ export async function createReplication(context) {
 		segments,
 		onHoldings: (neighbour, holdings) => fetcher.consider(neighbour, holdings),
 	})
-	const pusher = new Pusher({ channel, mesh })
+	const pusher = new Pusher({
+		channel,
+		mesh,
+		clock,
+		announce: (segment, neighbour) => comparer.announce(segment, neighbour),
+	})
 	const noteGap = watchGaps({ clock, history, fetcher, comparer })
 	const feeders = new Map()
 	let unconfirmedBytes = 0
 
-	function announce(segment, except) {
-		for (const { id } of mesh.neighbours()) {
-			if (id === except || fetcher.isHeldBy(id, segment)) continue
-			comparer.announce(segment.id, id)
+	function announce(segment, source) {
+		for (const id of audienceAfter(mesh, source)) {
+			if (!fetcher.isHeldBy(id, segment)) comparer.announce(segment.id, id)
 		}
 	}
 
@@ -55,9 +60,8 @@ export async function createReplication(context) {
 	}
 
 	function pushOwn(entries) {
-		const { segment, envelopes } = entries
-		for (const id of pusher.push(entries)) comparer.announce(segment, id)
-		for (const { length } of envelopes) unconfirmedBytes += length
+		pusher.push(entries)
+		for (const { length } of entries.envelopes) unconfirmedBytes += length
 		if (unconfirmedBytes < CONFIRM_EVERY_BYTES) return
 		unconfirmedBytes = 0
 		for (const { id } of mesh.neighbours()) comparer.compare(id)
@@ -66,11 +70,10 @@ export async function createReplication(context) {
 	function receivePush(neighbour, message) {
 		const { entries } = message
 		if (log.has(entries)) return
-		// The next hop need not wait for this node's disk.
-		const skipped = pusher.relay(neighbour, message)
-		const { after } = log.receive({ ...entries, age: 0 }, 'mesh')
-		for (const id of skipped) comparer.announce(after.id, id)
-		if (after.top > after.length) noteGap(after.id, neighbour)
+		pusher.relay(neighbour, message, () => {
+			const { after } = log.receive({ ...entries, age: 0 }, 'mesh')
+			if (after.top > after.length) noteGap(after.id, neighbour)
+		})
 	}
 
 	function receivePage(neighbour, { entries, age }) {
@@ -103,6 +106,9 @@ export async function createReplication(context) {
 			feeders.set(neighbour, new Feeder({ neighbour, channel, history }))
 		}
 		feeders.get(neighbour).request(wanted)
+	})
+	channel.on('stop', (neighbour, { segment }) => {
+		feeders.get(neighbour)?.cancel(segment)
 	})
 	team.on('change', () => {
 		for (const feeder of feeders.values()) feeder.stop()

@@ -2,6 +2,7 @@ import { deflateRawSync, inflateRawSync } from 'node:zlib'
 import * as v from 'valibot'
 import { MAX_FRAME_BYTES } from '../../../src/protocol/limits.js'
 import { bytesOf, bytesUpTo, count } from '../../../src/protocol/wire-fields.js'
+import { MAX_MESSAGE_BYTES } from '../mesh/limits.js'
 import { CHUNK_BYTES, MAX_BLOB_BYTES } from '../store/blob-store.js'
 import {
 	kindOf,
@@ -17,7 +18,7 @@ import {
 	encodeUpdate,
 } from './updates.js'
 
-const bytes = bytesUpTo(MAX_FRAME_BYTES)
+const bytes = bytesUpTo(MAX_MESSAGE_BYTES)
 const word = countUpTo(2 ** 32 - 1)
 const position = countUpTo(MAX_SEGMENT_LENGTH)
 const segmentOf = (...kinds) =>
@@ -90,6 +91,7 @@ export const messages = messageTable({
 		position,
 		bytes: bytesUpTo(CHUNK_BYTES),
 	},
+	stop: { team, segment },
 })
 
 /** Ciphertext does not shrink, but the headers that repeat in a page do, by about a seventh of it. */

@@ -4,6 +4,7 @@ import { MAX_ENVELOPE_BYTES } from '../../../src/protocol/limits.js'
 import { World } from '../../../testing/simulation/world.js'
 import { envelope, envelopes, heldBy, sorted } from '../store/test-helpers.js'
 import { requestReset } from '../team/index.js'
+import { messages } from './messages.js'
 
 const PAIR = [[0, 1]]
 const CHAIN = [...PAIR, [1, 2]]
@@ -171,4 +172,37 @@ test('the team record reaches every node, and nothing of an erased team flows ba
 		assert.equal(node.team.record.teamId, first.team.record.teamId)
 		assert.deepEqual(heldBy(node), sorted([fresh]))
 	}
+})
+
+test('a push that went down a dying link comes round the other way', async (t) => {
+	const world = await linked(t, { pairs: RING, conditions: SLOW })
+	world.link(0, 1).cut()
+	const sent = envelopes(2)
+	for (const [index, bytes] of sent.entries()) {
+		world.nodes[index].envelopes.add([bytes])
+	}
+	// Well before the routine digest would bring it.
+	await untilAllHold(world, sent, 5000)
+})
+
+test('in a dense mesh a message is sent once to each node, and digests settle without a list', async (t) => {
+	const pairs = [...RING, [0, 2], [1, 3]]
+	const world = await linked(t, { pairs, conditions: SLOW })
+	const counts = {}
+	for (const { mesh } of world.nodes) {
+		const { sendToNeighbour } = mesh
+		mesh.sendToNeighbour = (...message) => {
+			const { name } =
+				message[1] === 'replication' && messages.decode(message[2])
+			if (name) counts[name] = (counts[name] ?? 0) + 1
+			return sendToNeighbour.apply(mesh, message)
+		}
+	}
+	const sent = envelopes(25)
+	for (const [index, bytes] of sent.entries()) {
+		world.nodes[index % 4].envelopes.add([bytes])
+		await world.clock.advance(1000)
+	}
+	await untilAllHold(world, sent)
+	assert.deepEqual(counts, { push: 3 * sent.length, digest: 12 })
 })

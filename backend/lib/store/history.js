@@ -51,10 +51,10 @@ export class History {
 		return ranges
 	}
 
-	/** One transaction of bookkeeping. On a full disk it is skipped, to be done again later. */
+	/** For bookkeeping. On a full disk it is skipped, to be done again later. */
 	ifPossible(work) {
 		try {
-			return this.#write(0, work)
+			return work()
 		} catch (error) {
 			this.#logger.error(`Could not update the history: ${error.message}`)
 			return undefined
@@ -62,10 +62,11 @@ export class History {
 	}
 
 	save() {
-		this.ifPossible(() => {
+		const saveBoth = () => {
 			this.#runningTime.save()
 			this.readers.save()
-		})
+		}
+		this.ifPossible(() => this.#write(0, saveBoth))
 	}
 
 	#contentOf({ id }) {

@@ -1,3 +1,5 @@
+import { Digests } from './digests.js'
+
 /** What a segment holds. It is part of the segment's id, so it never travels separately. */
 export const SEGMENT_KIND = { expiring: 0, lasting: 1, blob: 2 }
 const KIND_SLOTS = 4
@@ -5,8 +7,6 @@ const ID_BYTES = 6
 export const MAX_SEGMENT_ID = 2 ** (8 * ID_BYTES) - 1
 /** Keeps every segment small enough to read, compare or drop in one step. */
 export const MAX_SEGMENT_LENGTH = 512
-/** The largest prime under 2^40: the digest's sums then stay within 64 bits. */
-const DIGEST_PRIME = 1_099_511_627_689
 
 export const kindOf = (segmentId) => segmentId % KIND_SLOTS
 export const isBlob = (segmentId) => kindOf(segmentId) === SEGMENT_KIND.blob
@@ -36,6 +36,7 @@ const SCHEMA = `
  * of envelopes, or the chunks of a blob. What a node holds of it is therefore one range.
  */
 export class Segments {
+	digests = new Digests(() => this.#sql.held.all())
 	#sql
 	#runningTime
 	#version
@@ -61,18 +62,14 @@ export class Segments {
 				`REPLACE INTO segments (id, floor, length, top, unshared, written_at, version)
 				VALUES (:id, :floor, :length, :top, :unshared, :writtenAt, :version)`,
 			),
-			// Ids are random, so this sum is a universal hash of the lengths.
-			digest: db
-				.prepare(
-					`SELECT coalesce(sum(id / ${KIND_SLOTS} % ${DIGEST_PRIME} * length % ${DIGEST_PRIME}), 0) % ${DIGEST_PRIME}
-					FROM segments WHERE length > floor`,
-				)
-				.pluck(),
+			held: db.prepare(
+				'SELECT id, floor, length FROM segments WHERE length > floor',
+			),
 			share: db.prepare(
 				'UPDATE segments SET unshared = iif(:length < length, :length, NULL) WHERE id = :id AND unshared < :length',
 			),
 			shareAll: db.prepare(
-				'UPDATE segments SET unshared = NULL WHERE unshared IS NOT NULL',
+				'UPDATE segments SET unshared = NULL WHERE unshared IS NOT NULL AND version <= ?',
 			),
 			erase: db.prepare('DELETE FROM segments'),
 		}
@@ -105,7 +102,6 @@ export class Segments {
 		return Math.max(0, this.#runningTime.now() - writtenAt)
 	}
 
-	digest = () => this.#sql.digest.get()
 	changedSince = (version, limit) => this.#sql.changedSince.all(version, limit)
 	withGaps = () => this.#sql.withGaps.all()
 
@@ -132,6 +128,7 @@ export class Segments {
 		const next = { ...segment, ...changes, version: ++this.#version }
 		next.writtenAt ??= this.#runningTime.now()
 		this.#sql.save.run(next)
+		this.digests.noteChange(segment, next)
 		return next
 	}
 
@@ -140,12 +137,14 @@ export class Segments {
 		this.#sql.share.run({ id, length })
 	}
 
-	markAllShared() {
-		this.#sql.shareAll.run()
+	/** The same for every segment that has not changed since `version`. */
+	markAllShared(version) {
+		this.#sql.shareAll.run(version)
 	}
 
 	erase() {
 		this.#sql.erase.run()
+		this.digests.reset()
 	}
 }
 
