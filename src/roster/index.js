@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla'
-import { withLabels } from './labels.js'
+import { Labeller } from './labels.js'
 import { memberBodySchema, writeMemberBody } from './member-body.js'
 
 const PREFIX = 'roster/member/'
@@ -9,13 +9,15 @@ const PUBLISHED_KEY = 'roster/published'
 export async function createRoster(context) {
 	const { teamData, profile, link, outbox, inbox, watch, ports } = context
 	const store = createStore(() => ({ members: {} }))
+	const labeller = new Labeller()
 	const own = () => profile.store.getState()
 	const find = (deviceId) => store.getState().members[deviceId]
 
 	function show(changed) {
 		const members = { ...store.getState().members }
 		for (const member of changed) members[member.deviceId] = member
-		store.setState({ members: withLabels(members, own().callsign) })
+		labeller.label(members, own().callsign)
+		store.setState({ members })
 	}
 
 	async function save(changed) {
