@@ -19,6 +19,8 @@ export function openDatabase(path) {
 	}
 	db.pragma('journal_mode = WAL')
 	db.pragma('synchronous = FULL')
+	// 4 MB, not 16: the system caches the file anyway.
+	db.pragma('cache_size = -4000')
 	db.exec('CREATE TABLE IF NOT EXISTS meta (key TEXT PRIMARY KEY, value BLOB)')
 	db.pragma(`user_version = ${NODE_FORMAT_VERSION}`)
 
