@@ -113,7 +113,7 @@ test('check 12: walking out of a zone raises a notification', async (t) => {
 				}
 			}),
 	})
-	await page.getByTestId('map-scale').getByText('100 m').waitFor()
+	await page.getByTestId('map-scale').getByText('200 m').waitFor()
 	await startTool(page, 'zone')
 	const [x, y] = await restingSpot(page, 'dot-own')
 	await page.mouse.click(x - 100, y - 60)
@@ -148,9 +148,9 @@ test('a dot is drawn without a jump on every frame of a replayed hike, and the v
 	const page = await openStandalonePhone(t, await startWebNode(t), {
 		geolocation: geolocationOf(start),
 	})
-	await page.getByTestId('map-scale').getByText('100 m').waitFor()
+	await page.getByTestId('map-scale').getByText('200 m').waitFor()
 	await page.getByTestId('map-zoom-in').click()
-	await page.getByTestId('map-scale').getByText('50 m').waitFor()
+	await page.getByTestId('map-scale').getByText('100 m').waitFor()
 	await restingSpot(page, 'dot-own')
 	const barPixels = await page
 		.getByTestId('map-scale')
@@ -176,7 +176,7 @@ test('a dot is drawn without a jump on every frame of a replayed hike, and the v
 
 	// A dot that glides is never further from its fix than the last few legs, and covers that in a second.
 	const legs = walk.map((point, i) => distance(walk[i - 1] ?? start, point))
-	const topSpeed = (3 * Math.max(...legs) * barPixels) / 50 / 1000
+	const topSpeed = (3 * Math.max(...legs) * barPixels) / 100 / 1000
 	assert.ok(samples.length > walk.length)
 	samples.slice(2).forEach(({ x, y, at }, i) => {
 		const pixels = Math.hypot(x - samples[i + 1].x, y - samples[i + 1].y)
@@ -188,7 +188,7 @@ test('a dot is drawn without a jump on every frame of a replayed hike, and the v
 	})
 
 	await page.reload()
-	await page.getByTestId('map-scale').getByText('50 m').waitFor()
+	await page.getByTestId('map-scale').getByText('100 m').waitFor()
 	const restored = await restingSpot(page, 'dot-own')
 	assert.ok(Math.hypot(restored[0] - end[0], restored[1] - end[1]) < 1)
 })
