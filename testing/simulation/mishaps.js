@@ -1,3 +1,4 @@
+import { UserError } from '../../src/errors.js'
 import { makeJpeg } from '../../src/photos/test-helpers.js'
 
 export const YEAR_MS = 365 * 24 * 60 * 60 * 1000
@@ -24,6 +25,13 @@ async function restartNode(run, chooseDisk) {
 	if (world.nodes[index]) await world.stopNode(index)
 	const disk = chooseDisk(backups[index])
 	await world.startNode(index, { disk, skewMs: wrongDate(dice) })
+}
+
+/** A refused phone's user tries the passphrases that the team has had, one at a time. */
+export async function retypePassphrase({ passphrases }, phone) {
+	const { link, team } = phone.client
+	if (link.store.getState().refusal !== 'wrong_passphrase') return
+	await team.enterPassphrase(passphrases[++phone.tries % passphrases.length])
 }
 
 /** What can happen next, as `[weight, action]`. An action gets the run and a random phone. */
@@ -85,5 +93,16 @@ export const EVENTS = {
 	],
 	walkAway: [2, (_, phone) => phone.walkAway()],
 	restartPhone: [3, (_, phone) => phone.restart()],
+	changePassphrase: [
+		1,
+		({ world, passphrases }, { client }) => {
+			passphrases.push(`passphrase number ${passphrases.length}`)
+			// It ends only as the clock runs, and may well be cut short.
+			client.team.changePassphrase(passphrases.at(-1)).catch((error) => {
+				if (!(error instanceof UserError)) world.errors.push(error.stack)
+			})
+		},
+	],
+	retypePassphrase: [10, retypePassphrase],
 	setClock: [2, ({ dice }, phone) => (phone.skewMs = wrongDate(dice))],
 }

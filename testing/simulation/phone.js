@@ -10,6 +10,8 @@ export class SimulatedPhone {
 	isAway = false
 	/** How wrong its date is. */
 	skewMs
+	/** How often its user has retyped the passphrase. */
+	tries = 0
 	#world
 	#clock
 	#disk = memoryStorage()

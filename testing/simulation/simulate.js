@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { seededRandom } from '../../backend/lib/emulator/seeded-random.js'
-import { badLink, EVENTS, wrongDate } from './mishaps.js'
+import { PASSPHRASE } from '../in-process.js'
+import { badLink, EVENTS, retypePassphrase, wrongDate } from './mishaps.js'
 import { World } from './world.js'
 
 const STEPS = 120
@@ -28,23 +29,28 @@ function randomPairs(dice, size) {
 }
 
 async function assertSamePicture({ world, sent }) {
-	const ids = [...sent.keys()].sort()
+	const ids = [...sent.keys()]
 	const markersOf = ({ client }) =>
 		client.annotations.store
 			.getState()
 			.markers.map(({ id, lat, lon }) => ({ id, lat, lon }))
+	function assertEachOnce(actual, expected, what) {
+		for (const id of expected) {
+			const times = actual.filter((each) => each === id).length
+			const kind = sent.get(id).isPhoto ? 'photo' : 'text'
+			assert.equal(times, 1, `${what} ${kind} ${id} ${times} times`)
+		}
+		assert.equal(actual.length, expected.length, `${what} more than was sent`)
+	}
 	let firstOrder
 	for (const [index, phone] of world.phones.entries()) {
 		const who = `phone ${index}`
 		const thread = await phone.client.chat.history()
 		const order = thread.map(({ id }) => id)
-		assert.deepEqual(order.toSorted(), ids, `${who} has each message once`)
+		assertEachOnce(order, ids, `${who} holds`)
 		assert.deepEqual(order, (firstOrder ??= order), `${who} has the same order`)
-		assert.deepEqual(
-			phone.announced.toSorted(),
-			ids.filter((id) => sent.get(id).phone !== phone),
-			`${who} announced each message and photo once`,
-		)
+		const theirs = ids.filter((id) => sent.get(id).phone !== phone)
+		assertEachOnce(phone.announced, theirs, `${who} announced`)
 		for (const { id, text, own, state } of thread) {
 			if (!sent.get(id).isPhoto) assert.equal(text, sent.get(id).text)
 			if (own) assert.equal(state, 'delivered', `${who} shows ✓✓ for ${id}`)
@@ -70,6 +76,7 @@ async function settle(run) {
 
 	const deadline = world.clock.monotonic() + SETTLE_WITHIN_MS
 	for (;;) {
+		for (const phone of world.phones) await retypePassphrase(run, phone)
 		await world.clock.advance(5000)
 		try {
 			return await assertSamePicture(run)
@@ -87,7 +94,13 @@ export async function simulate(t, seed) {
 	const dice = createDice(seed)
 	const size = 2 + dice.below(5)
 	const world = await World.start(t, { seed, pairs: randomPairs(dice, size) })
-	const run = { world, dice, sent: new Map(), backups: [] }
+	const run = {
+		world,
+		dice,
+		sent: new Map(),
+		backups: [],
+		passphrases: [PASSPHRASE],
+	}
 	const lottery = Object.entries(EVENTS).flatMap(([name, [weight]]) =>
 		Array(weight).fill(name),
 	)
