@@ -42,6 +42,10 @@ export class Blobs extends EventEmitter {
 		if (size > MAX_BLOB_BYTES) {
 			throw new UserError('blob_too_large', 'The photo is too large')
 		}
+		// Its sender offers it at every connection, which must not undo the disk cap.
+		if (this.#store.hasOutlived({ id, size })) {
+			return { size, have: size, complete: true }
+		}
 		const status = this.status(id) ?? { size, have: 0, complete: false }
 		const end = offset + bytes.length
 		if (status.size !== size || end > size) {

@@ -115,6 +115,8 @@ export class Comparer {
 	#receiveHoldings(neighbour, message) {
 		const holdings = readHoldings(message)
 		this.#onHoldings(neighbour, holdings)
-		for (const { id, length } of holdings) this.#segments.markShared(id, length)
+		for (const { id, floor, length } of holdings) {
+			if (length > floor) this.#segments.markShared(id, length)
+		}
 	}
 }

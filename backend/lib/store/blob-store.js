@@ -1,6 +1,6 @@
 import { EventEmitter } from 'eventemitter3'
 import { UserError } from '../../../src/errors.js'
-import { SEGMENT_KIND, segmentId } from './segments.js'
+import { MAX_SEGMENT_LENGTH, SEGMENT_KIND, segmentId } from './segments.js'
 
 /** A sealed photo, with room to spare. */
 export const MAX_BLOB_BYTES = 400_000
@@ -152,9 +152,15 @@ export class BlobStore extends EventEmitter {
 		}
 	}
 
-	/** Drops a blob for good. */
+	/** Whether this node had all of a blob, and retention has since dropped it. */
+	hasOutlived({ id, size }) {
+		const { floor } = this.#segments.get(segmentOf(fromHex(id)))
+		return floor > 0 && floor === chunkCount(size)
+	}
+
+	/** Drops a blob, and does not fetch it again. */
 	drop(segment) {
-		const end = chunkCount(this.#sql.get.get(segment.id).size)
+		const end = this.isArriving(segment) ? MAX_SEGMENT_LENGTH : segment.length
 		this.#sql.dropChunks.run(segment.id)
 		this.#sql.drop.run(segment.id)
 		const changes = { floor: end, length: end, top: end, unshared: null }

@@ -18,7 +18,6 @@ export class Digests {
 		this.#listSegments = listSegments
 	}
 
-	/** Read from the database, since the transaction around a change may have failed. */
 	get current() {
 		return (this.#current ??= this.#listSegments().reduce(
 			(sum, segment) => (sum + termOf(segment)) % PRIME,
@@ -30,7 +29,8 @@ export class Digests {
 		const difference = termOf(after) - termOf(before)
 		this.#changes.unshift({ version: after.version, difference })
 		this.#changes.splice(CHANGES_KEPT)
-		this.#current = undefined
+		if (this.#current === undefined) return
+		this.#current = (this.#current + difference + PRIME) % PRIME
 	}
 
 	/** The last version at which this node had `digest`: Infinity if it still has, else undefined. */
@@ -44,6 +44,7 @@ export class Digests {
 		return undefined
 	}
 
+	/** For when changes were undone. */
 	reset() {
 		this.#current = undefined
 		this.#changes = []

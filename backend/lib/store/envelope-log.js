@@ -133,9 +133,12 @@ export class EnvelopeLog extends EventEmitter {
 		return rows.map(({ bytes }) => bytes)
 	}
 
-	/** With their `position`, `seq` and header. */
-	envelopesFrom({ id, length }, from) {
-		return this.#sql.range.all(id, from, length).map(this.#table.withHeader)
+	/** The first position from `from` on whose envelope fails the test, or else the segment's length. */
+	skipWhile({ id, length }, from, test) {
+		for (const row of this.#sql.range.iterate(id, from, length)) {
+			if (!test(this.#table.withHeader(row))) return row.position
+		}
+		return length
 	}
 
 	/** Moves what is stranded behind a segment's gap into this node's own segments. */

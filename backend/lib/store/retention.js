@@ -14,7 +14,7 @@ export class Retention {
 	#history
 	#maxBytes
 	#usedBytes
-	#transaction
+	#runImmediate
 	#isRefusing = false
 
 	constructor({ history, ...context }) {
@@ -29,7 +29,7 @@ export class Retention {
 		].map((name) => db.prepare(`PRAGMA ${name}`).pluck())
 		this.#usedBytes = () => (pages.get() - freePages.get()) * pageBytes.get()
 		// Immediate, since `reset-team` writes from another process.
-		this.#transaction = db.transaction((work) => work()).immediate
+		this.#runImmediate = db.transaction((work) => work()).immediate
 	}
 
 	/** Makes room for `size` bytes and runs `work` as one transaction, on disk when this returns. */
@@ -52,6 +52,15 @@ export class Retention {
 			this.#drop(segment, segment.length)
 		}
 		table.forgetDropped(HISTORY_MS)
+	}
+
+	#transaction(work) {
+		try {
+			return this.#runImmediate(work)
+		} catch (error) {
+			this.#history.segments.digests.reset()
+			throw error
+		}
 	}
 
 	#commit(size, work) {
@@ -85,10 +94,9 @@ export class Retention {
 		const { id, floor, length, unshared } = segment
 		if (isBlob(id)) return unshared === null ? length : undefined
 		const { log, readers } = this.#history
-		const first = log
-			.envelopesFrom(segment, unshared ?? length)
-			.find((envelope) => !readers.haveStored(envelope))
-		const end = first?.position ?? length
+		const end = log.skipWhile(segment, unshared ?? length, (envelope) =>
+			readers.haveStored(envelope),
+		)
 		return end > floor ? end : undefined
 	}
 

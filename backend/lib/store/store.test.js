@@ -91,6 +91,7 @@ test('what has expired does not come back from a neighbour or a phone', async (t
 	await runFor(world, 0, HISTORY_MS)
 	const node = await runFor(world, 0, 0)
 	assert.deepEqual(node.envelopes.add([message]), [])
+	assert.equal(node.bulk.blobs.write(photo).complete, true)
 	assert.deepEqual(heldBy(node), [])
 	assert.equal(node.bulk.blobs.status(photo.id), undefined)
 	assert.deepEqual(heldBy(world.nodes[1]), sorted([message]))
@@ -195,6 +196,23 @@ test('a full disk refuses a message without a tick, and takes it once there is r
 	node.db.pragma('max_page_count = 100000')
 	await world.advanceUntil(async () => (await stateOf(id)) === 'sent')
 	assert.equal(node.envelopes.ofKind('msg').length, 1)
+})
+
+test('a write that failed is not taken for something that a neighbour has', async (t) => {
+	const [{ envelopes: store, db }] = (await World.start(t)).nodes
+	const { segments } = store.history
+	store.add([envelope()])
+	const atNeighbour = segments.digests.current
+	store.add([envelope()])
+	const held = segments.digests.current
+	// Fails at the commit, as a full disk does.
+	db.exec(`CREATE TABLE doomed (id REFERENCES segments DEFERRABLE INITIALLY DEFERRED);
+		CREATE TRIGGER doom AFTER INSERT ON entries BEGIN INSERT INTO doomed VALUES (-1); END`)
+	assert.throws(() => store.add([envelope()]))
+
+	assert.equal(segments.digests.current, held)
+	segments.markAllShared(segments.digests.versionOf(atNeighbour) ?? 0)
+	assert.notEqual(segments.oldestFirst()[0].unshared, null)
 })
 
 test('a full node still relays new messages, and fetches them when it has room', async (t) => {
