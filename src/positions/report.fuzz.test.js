@@ -19,7 +19,7 @@ const between = (min, max) => fc.double({ min, max, noNaN: true })
 const anyReport = fc
 	.record({
 		stamp: fc.nat(2 ** 31 - 1),
-		age: fc.nat(18 * 3600),
+		age: fc.nat(1e6),
 		lat: between(-90, 90),
 		lon: between(-180, 180),
 		heading: fc.option(between(0, 360)),
@@ -31,10 +31,10 @@ const anyReport = fc
 		fix: { ...fix, time: stamp - age },
 	}))
 
-test('a report is 56 bytes, and opens to the same place and time', () => {
+test('a report is 57 bytes, and opens to the same place and time', () => {
 	check(anyReport, (report) => {
 		const sealed = sealReport(crypto, keys, report)
-		assert.equal(sealed.length, 56)
+		assert.equal(sealed.length, 57)
 		const { fix, stamp } = openReport(crypto, keys.positionKey, sealed)
 		assert.deepEqual([stamp, fix.time], [report.stamp, report.fix.time])
 		assert.ok(distance(fix, report.fix) < 0.01)
@@ -51,7 +51,7 @@ test('a report is 56 bytes, and opens to the same place and time', () => {
 })
 
 test('a report with any bit changed does not open', () => {
-	check(anyReport, fc.nat(56 * 8 - 1), (report, bit) => {
+	check(anyReport, fc.nat(57 * 8 - 1), (report, bit) => {
 		const sealed = sealReport(crypto, keys, report)
 		sealed[bit >> 3] ^= 1 << (bit & 7)
 		assert.equal(openReport(crypto, keys.positionKey, sealed), undefined)

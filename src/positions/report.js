@@ -5,7 +5,7 @@ import { openBytes, SEAL_OVERHEAD_BYTES, sealBytes } from '../keys/sealing.js'
 /** Device id, key id and stamp: what a node needs to order and store a report. */
 const HEADER_BYTES = 16
 /** Latitude, longitude, heading, accuracy and the fix's age. A guest's source and callsign follow. */
-const BODY_BYTES = 12
+const BODY_BYTES = 13
 export const MIN_REPORT_BYTES = HEADER_BYTES + SEAL_OVERHEAD_BYTES + BODY_BYTES
 export const MAX_REPORT_BYTES = 255
 export const MAX_GUEST_CALLSIGN_BYTES = MAX_REPORT_BYTES - MIN_REPORT_BYTES - 1
@@ -14,8 +14,7 @@ export const MAX_GUEST_CALLSIGN_BYTES = MAX_REPORT_BYTES - MIN_REPORT_BYTES - 1
 const STEPS_PER_DEGREE = 1e7
 const HEADING_STEP = 1.5
 const UNKNOWN = 0xff
-/** In place of the fix's age in seconds, so a fix over 18 hours old is no longer repeated. */
-const NO_FIX = 0xffff
+const NO_FIX = 0xffffff
 /** Accuracy is in metres up to this, and in hundreds above it. */
 const FINE_ACCURACY_M = 200
 const GUEST_SOURCES = ['lora', 'tak']
@@ -41,9 +40,10 @@ function packBody({ stamp, fix, source, callsign }) {
 	const body = new Uint8Array(BODY_BYTES)
 	const view = viewOf(body)
 	// A report without a fix has the same length, so nodes cannot tell.
-	const age = fix ? Math.min(stamp - fix.time, NO_FIX) : NO_FIX
-	view.setUint16(10, age)
-	if (age !== NO_FIX) {
+	const age = fix ? Math.min(stamp - fix.time, NO_FIX - 1) : NO_FIX
+	view.setUint8(10, age >> 16)
+	view.setUint16(11, age & 0xffff)
+	if (fix) {
 		view.setInt32(0, Math.round(fix.lat * STEPS_PER_DEGREE))
 		view.setInt32(4, Math.round(fix.lon * STEPS_PER_DEGREE))
 		body[8] =
@@ -62,7 +62,7 @@ function packBody({ stamp, fix, source, callsign }) {
 
 function unpackFix(body, stamp) {
 	const view = viewOf(body)
-	const age = view.getUint16(10)
+	const age = (body[10] << 16) | view.getUint16(11)
 	const lat = view.getInt32(0) / STEPS_PER_DEGREE
 	const lon = view.getInt32(4) / STEPS_PER_DEGREE
 	if (age === NO_FIX || Math.abs(lat) > 90 || Math.abs(lon) > 180) return null
