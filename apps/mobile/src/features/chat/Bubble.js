@@ -12,7 +12,7 @@ const VIA = { lora: 'Also on LoRa', handheld: 'LoRa' }
 
 export function Bubble({ message, sender, first, last, onOpen, onViewPhoto }) {
 	const { own, text, photo, via, state } = message
-	const ink = useBubbleColors({ own, color: sender.color })
+	const ink = useBubbleColors({ own, state, color: sender.color })
 	const side = own ? 'Right' : 'Left'
 	const time = formatClock(message.createdAt)
 

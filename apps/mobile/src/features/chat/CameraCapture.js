@@ -18,7 +18,11 @@ export function CameraCapture({ onPicture, onClose }) {
 	const [facingBack, setFacingBack] = useState(true)
 	const [flash, setFlash] = useState(false)
 	const shot = useAction(async () => {
-		const { uri } = await camera.current.takePictureAsync({ quality: 0.9 })
+		const { uri } = await camera.current
+			.takePictureAsync({ quality: 0.9 })
+			.catch((cause) => {
+				throw new Error('The camera was not ready. Try again.', { cause })
+			})
 		onPicture(await preparePicture(uri))
 	})
 	const problem = failure ?? shot.error

@@ -49,7 +49,7 @@ function OpenChat() {
 			subtitle={standalone ? undefined : describeTeam(teammates)}
 			scroll={false}
 			padded={false}
-			banner={<LinkBanner />}
+			banner={<LinkBanner style={styles.banner} />}
 			actions={
 				!isEmpty && (
 					<IconButton
@@ -139,4 +139,7 @@ function ConnectToWrite() {
 	)
 }
 
-const styles = StyleSheet.create({ connect: { margin: space.md } })
+const styles = StyleSheet.create({
+	banner: { marginBottom: space.sm },
+	connect: { margin: space.md },
+})

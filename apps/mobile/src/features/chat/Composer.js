@@ -171,6 +171,7 @@ const useStyles = makeStyles(({ colors }) => ({
 		borderRadius: size.target / 2,
 		borderWidth: 1,
 		borderColor: colors.outline,
+		outlineOffset: -1,
 		backgroundColor: colors.surface,
 		color: colors.text,
 	},

@@ -120,6 +120,7 @@ export function MessageList({
 					end.onLayoutChange()
 					look()
 				}}
+				onContentSizeChange={end.onContentSizeChange}
 				ListFooterComponent={Gap}
 				keyboardDismissMode={KEYBOARD_DISMISS}
 				keyboardShouldPersistTaps="handled"

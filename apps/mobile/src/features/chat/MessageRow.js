@@ -1,9 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { useClient } from '@/client/ClientProvider'
 import { makeStyles, radius, size, space } from '@/theme'
-import { Avatar, Icon, showError, Text, Touchable } from '@/ui'
+import { Avatar, showError, Text, Touchable } from '@/ui'
 import { Bubble } from './Bubble'
 import { formatDay } from './format-time'
 import { useSender } from './use-sender'
@@ -83,7 +82,6 @@ function Retry({ id }) {
 			style={styles.retry}
 			testID="message-retry"
 		>
-			<Icon icon={CircleAlert} color="danger" />
 			<Text color="danger">Not sent.</Text>
 			<Text color="danger" medium style={styles.underlined}>
 				Retry

@@ -11,7 +11,7 @@ import {
 	requestCamera,
 } from '@/platform/photo-sources'
 import { size } from '@/theme'
-import { IconButton, showError, Spinner, toast } from '@/ui'
+import { confirm, IconButton, showError, Spinner, toast } from '@/ui'
 import { CameraCapture } from './CameraCapture'
 import { FullScreen } from './FullScreen'
 import { PhotoReview } from './PhotoReview'
@@ -49,6 +49,18 @@ export function PhotoButtons({ onSent }) {
 		setPicture(undefined)
 	}
 
+	async function leave() {
+		const discard =
+			!picture ||
+			(await confirm({
+				title: 'Discard this photo?',
+				confirmLabel: 'Discard',
+				cancelLabel: 'Keep it',
+				destructive: true,
+			}))
+		if (discard) close()
+	}
+
 	return (
 		<>
 			<IconButton
@@ -73,19 +85,19 @@ export function PhotoButtons({ onSent }) {
 			)}
 			{(cameraOpen || picture) && (
 				// One modal for both: iOS cannot present one while another is leaving.
-				<FullScreen label="Send a photo" onClose={close}>
+				<FullScreen label="Send a photo" onClose={leave}>
 					{picture ? (
 						<PhotoReview
 							picture={picture}
 							onRetake={cameraOpen ? () => setPicture(undefined) : undefined}
-							onClose={close}
+							onClose={leave}
 							onSent={() => {
 								close()
 								onSent()
 							}}
 						/>
 					) : (
-						<CameraCapture onPicture={setPicture} onClose={close} />
+						<CameraCapture onPicture={setPicture} onClose={leave} />
 					)}
 				</FullScreen>
 			)}

@@ -39,10 +39,11 @@ export function senderColors(color, { colors, dark }) {
 }
 
 /** `{ ground, name, text, muted }` for a message's bubble. */
-export function useBubbleColors({ own, color }) {
+export function useBubbleColors({ own, state, color }) {
 	const theme = useTheme()
-	const { primary, onPrimary, text, muted } = theme.colors
-	return own
-		? { ground: primary, text: onPrimary, muted: onPrimary }
-		: { ...senderColors(color, theme), text, muted }
+	const { primary, onPrimary, danger, dangerSurface, text, muted } =
+		theme.colors
+	if (state === 'failed') return { ground: dangerSurface, text, muted: danger }
+	if (own) return { ground: primary, text: onPrimary, muted: onPrimary }
+	return { ...senderColors(color, theme), text, muted }
 }

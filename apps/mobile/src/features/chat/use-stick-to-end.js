@@ -9,7 +9,7 @@ const SLACK = 8
  */
 export function useStickToEnd(list, { initially, paused }) {
 	const stuck = useRef(initially)
-	const lastOffset = useRef(0)
+	const lastScroll = useRef({})
 	const lastSizes = useRef()
 
 	function scrollToEnd() {
@@ -25,10 +25,19 @@ export function useStickToEnd(list, { initially, paused }) {
 		},
 
 		onScroll({ contentOffset: { y }, contentSize, layoutMeasurement }) {
-			const atEnd = contentSize.height - layoutMeasurement.height - y <= SLACK
-			if (atEnd && !paused) stuck.current = true
-			else if (y < lastOffset.current) stuck.current = false
-			lastOffset.current = y
+			const { width, height } = layoutMeasurement
+			// A change of width is the window being turned, and not the reader scrolling.
+			const movedUp =
+				y < lastScroll.current.y && width === lastScroll.current.width
+			if (contentSize.height - height - y <= SLACK && !paused)
+				stuck.current = true
+			else if (movedUp) stuck.current = false
+			lastScroll.current = { y, width }
+		},
+
+		/** A phone's scroll view learns its new size a moment after the list does. */
+		onContentSizeChange() {
+			if (stuck.current && !paused) scrollToEnd()
 		},
 
 		onLayoutChange() {

@@ -1,7 +1,7 @@
 import { TEXTS } from '@core/texts'
 import MessageSquareReply from 'lucide-react-native/icons/message-square-reply'
 import Pencil from 'lucide-react-native/icons/pencil'
-import { useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useClient } from '@/client/ClientProvider'
 import { useIsStandalone } from '@/features/link/NeedsNode'
@@ -9,9 +9,13 @@ import { space } from '@/theme'
 import { Chip, IconButton, Sheet, showError, toast } from '@/ui'
 import { openEditor, useQuickReplies } from './use-quick-replies'
 
+/** The sheet stays this long after a tap, or a double tap's second half would land on the map. */
+const LINGER_MS = 400
+
 /** Quick replies from the map. */
 export function QuickReplyButton() {
 	const [open, setOpen] = useState(false)
+	const close = useCallback(() => setOpen(false), [])
 	return (
 		<>
 			<IconButton
@@ -21,7 +25,7 @@ export function QuickReplyButton() {
 				onPress={() => setOpen(true)}
 				testID="quick-reply-button"
 			/>
-			{open && <QuickReplySheet onClose={() => setOpen(false)} />}
+			{open && <QuickReplySheet onClose={close} />}
 		</>
 	)
 }
@@ -30,10 +34,17 @@ function QuickReplySheet({ onClose }) {
 	const { link, quickReplies } = useClient()
 	const replies = useQuickReplies()
 	const standalone = useIsStandalone()
+	const [sentId, setSentId] = useState()
+
+	useEffect(() => {
+		if (!sentId) return
+		const timer = setTimeout(onClose, LINGER_MS)
+		return () => clearTimeout(timer)
+	}, [sentId, onClose])
 
 	async function send({ id, text }) {
 		if (!(await quickReplies.send(id))) return
-		onClose()
+		setSentId(id)
 		const connected = link.store.getState().state === 'connected'
 		toast(
 			connected ? 'Sending to the team' : 'Queued until a node answers',
@@ -55,6 +66,7 @@ function QuickReplySheet({ onClose }) {
 						key={reply.id}
 						label={reply.text}
 						tone="primary"
+						selected={reply.id === sentId || undefined}
 						disabled={standalone}
 						onPress={() => send(reply).catch(showError)}
 						testID="quick-reply"

@@ -6,15 +6,14 @@ import { openEditor, useQuickReplies } from './use-quick-replies'
 
 export function QuickReplyStrip({ onSend, leading }) {
 	const replies = useQuickReplies()
-	const { width, height } = useWindowDimensions()
-	// A mouse cannot scroll sideways, and where there is one, there is room to wrap.
-	const wraps = Math.min(width, height) >= size.content
+	// A mouse has no other way to scroll sideways.
+	const showsScrollbar = useWindowDimensions().width >= size.content
 	return (
 		<ScrollView
-			horizontal={!wraps}
-			showsHorizontalScrollIndicator={false}
+			horizontal
+			showsHorizontalScrollIndicator={showsScrollbar}
 			keyboardShouldPersistTaps="always"
-			contentContainerStyle={[styles.strip, wraps && styles.wrapped]}
+			contentContainerStyle={styles.strip}
 			testID="quick-reply-strip"
 		>
 			{leading}
@@ -38,6 +37,5 @@ export function QuickReplyStrip({ onSend, leading }) {
 }
 
 const styles = StyleSheet.create({
-	wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
 	strip: { gap: space.sm, paddingHorizontal: space.md },
 })
