@@ -14,10 +14,26 @@ const MAX_SPARE_MS = 1000
 /** On the meter's scale: 18 dB under the talker's recent peak. */
 const PAUSE_DEPTH = 0.36
 const PEAK_DECAY = 0.002
+/** Room for a late timer, before the first block is due. */
+const START_LEAD_MS = 30
+
+const newTalk = (marginMs) => ({
+	marginMs,
+	/** The blocks that came before `start`, the time of block 0, was fixed. */
+	opening: [],
+	start: undefined,
+	index: 0,
+	shiftedMs: 0,
+	spares: [],
+	underruns: 0,
+	lastUnderrun: -Infinity,
+	peak: 0,
+	quietBlocks: 0,
+})
 
 /**
  * Decides when each block of a transmission plays. The speaker's own queue holds
- * the audio, so neither a busy screen nor a frozen timer can break it up.
+ * the audio, so once it has started, neither a busy screen nor a frozen timer can break it up.
  *
  * The delay stays put, since a change is audible. It grows when speech would
  * otherwise be lost, and shrinks again in the talker's pauses.
@@ -25,13 +41,16 @@ const PEAK_DECAY = 0.002
 export class JitterBuffer {
 	#clock
 	#play
+	#onQueued
 	#queuedUntil = -Infinity
 	#nextMarginMs = MIN_MARGIN_MS
 	#talk
 
-	constructor({ clock, play }) {
+	/** `onQueued(samples, at)` tells of each block that will be heard, and when. */
+	constructor({ clock, play, onQueued }) {
 		this.#clock = clock
 		this.#play = play
+		this.#onQueued = onQueued
 	}
 
 	/** How long the speaker will go on with what it has been given. */
@@ -39,44 +58,66 @@ export class JitterBuffer {
 		return Math.max(0, this.#queuedUntil - this.#clock.monotonic())
 	}
 
-	/**
-	 * `waitMs` is how long the node wants the block held, so that later ones can still
-	 * be repaired. Returns the time until it is heard, or undefined if it is left out.
-	 */
+	/** `waitMs` is how long the node wants the block held, so that later ones can still be repaired. */
 	push({ index, samples, waitMs }) {
 		const now = this.#clock.monotonic()
-		const talk = (this.#talk ??= this.#begin(now, index, waitMs))
-		if (index <= talk.index) return undefined
-		talk.index = index
+		const talk = (this.#talk ??= newTalk(this.#nextMarginMs))
+		const block = {
+			index,
+			samples,
+			waitMs,
+			wantedAt: now + waitMs + talk.marginMs,
+		}
+		if (talk.start !== undefined) return this.#place(block)
 
-		const due = () => talk.start + index * BLOCK_MS
-		if (due() < now) this.#underrun(now - due())
-		const spareMs = due() - (now + waitMs + talk.marginMs)
-		const shift = this.#shiftFor(spareMs, this.#isPause(samples))
-		this.#shift(shift)
-		return shift < 0 ? undefined : this.#enqueue(samples, due(), now)
+		// The first packet is often the slowest, so the start is left open while there is time.
+		talk.opening.push(block)
+		talk.cancelStart?.()
+		const leftMs = this.#firstDue(now) - now
+		if (leftMs < BLOCK_MS + START_LEAD_MS) this.#start()
+		else
+			talk.cancelStart = this.#clock.after(leftMs - START_LEAD_MS, () =>
+				this.#start(),
+			)
 	}
 
 	/** The next block will belong to another transmission. */
 	end() {
-		if (this.#talk?.underruns === 0) this.#learnMargin(-MARGIN_DOWN_MS)
+		if (!this.#talk) return
+		if (this.#talk.start === undefined) this.#start()
+		if (this.#talk.underruns === 0) this.#learnMargin(-MARGIN_DOWN_MS)
 		this.#talk = undefined
 	}
 
-	#begin(now, index, waitMs) {
-		const marginMs = this.#nextMarginMs
-		const first = Math.max(now + waitMs + marginMs, now, this.#queuedUntil)
-		return {
-			start: first - index * BLOCK_MS,
-			index: 0,
-			marginMs,
-			shiftedMs: 0,
-			spares: [],
-			underruns: 0,
-			lastUnderrun: -Infinity,
-			peak: 0,
-			quietBlocks: 0,
-		}
+	/** When the first block should play, going by the quickest one so far. */
+	#firstDue(now) {
+		const { opening } = this.#talk
+		const times = opening.map(
+			({ index, wantedAt }) => wantedAt - (index - opening[0].index) * BLOCK_MS,
+		)
+		return Math.max(Math.min(...times), this.#queuedUntil, now)
+	}
+
+	#start() {
+		const talk = this.#talk
+		talk.cancelStart?.()
+		const now = this.#clock.monotonic()
+		talk.start = this.#firstDue(now) - talk.opening[0].index * BLOCK_MS
+		for (const block of talk.opening.splice(0)) this.#place(block, now)
+	}
+
+	#place({ index, samples, waitMs, wantedAt }, now = this.#clock.monotonic()) {
+		const talk = this.#talk
+		if (index <= talk.index) return
+		talk.index = index
+
+		const due = () => talk.start + index * BLOCK_MS
+		// A block that the node held to its last moment says nothing about the delay being too short.
+		const excusedMs = waitMs < 0 ? BLOCK_MS : 1
+		if (now - due() > excusedMs) this.#underrun(now - due())
+		const shift = this.#shiftFor(due() - wantedAt, this.#isPause(samples))
+		this.#shift(shift)
+		if (shift >= 0) this.#enqueue(samples, due(), now)
 	}
 
 	/** A lone slip costs a little sound. Anything more moves the rest later. */
@@ -108,7 +149,7 @@ export class JitterBuffer {
 
 		// A link that stalls again and again has to prove itself for longer.
 		const proof = SETTLE_BLOCKS * Math.max(1, underruns) ** 2
-		const enough = shiftedMs > 0 ? BLOCK_MS / 2 : 2 * BLOCK_MS
+		const enough = shiftedMs > 0 ? BLOCK_MS / 2 : 1.5 * BLOCK_MS
 		return Math.min(...spares.slice(-proof)) >= enough ? -BLOCK_MS : 0
 	}
 
@@ -135,7 +176,7 @@ export class JitterBuffer {
 		if (gap > 0) this.#play(new Int16Array(gap))
 		if (-gap < samples.length) this.#play(samples.subarray(Math.max(0, -gap)))
 		this.#queuedUntil = due + BLOCK_MS
-		return Math.max(0, due - now)
+		this.#onQueued(samples, Math.max(due, now))
 	}
 
 	#learnMargin(stepMs) {

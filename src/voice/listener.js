@@ -1,6 +1,6 @@
 import { JitterBuffer } from './jitter-buffer.js'
 import { FLOOR_EXPIRY_MS } from './limits.js'
-import { levelOf, toSamples } from './pcm.js'
+import { durationOf, levelOf, toSamples } from './pcm.js'
 
 /** Stands in until the packet that names the talker gets through. */
 export const UNNAMED_TALKER = Object.freeze({
@@ -22,7 +22,11 @@ export class Listener {
 
 	constructor({ clock, play, onChange, onLevel, onHeard }) {
 		this.#clock = clock
-		this.#buffer = new JitterBuffer({ clock, play })
+		this.#buffer = new JitterBuffer({
+			clock,
+			play,
+			onQueued: (samples, at) => this.#expect(samples, at),
+		})
 		this.#onChange = onChange
 		this.#onLevel = onLevel
 		this.#onHeard = onHeard
@@ -45,28 +49,17 @@ export class Listener {
 	}
 
 	push({ index, waitMs, pcm }) {
-		const talk = this.#arriving
-		if (!talk) return
+		if (!this.#arriving) return
 		this.#keepAlive()
-		const samples = toSamples(pcm)
-		const now = this.#clock.monotonic()
-		const inMs = this.#buffer.push({ index, samples, waitMs })
-		if (inMs === undefined) return
-		talk.playsFrom ??= now + inMs
-		talk.playsUntil = this.#clock.monotonic() + this.#buffer.queuedMs
-		this.#clock.after(inMs, () => {
-			if (talk.isOver) return
-			if (talk.startedAt === undefined) this.#becomeAudible(talk)
-			this.#onLevel(levelOf(samples))
-		})
+		this.#buffer.push({ index, samples: toSamples(pcm), waitMs })
 	}
 
 	end() {
 		const talk = this.#arriving
 		if (!talk) return
+		this.#buffer.end()
 		this.#arriving = undefined
 		this.#cancelExpiry()
-		this.#buffer.end()
 		this.#clock.after(this.#buffer.queuedMs, () => this.#finish(talk))
 	}
 
@@ -78,6 +71,17 @@ export class Listener {
 		this.#cancelExpiry = this.#clock.after(FLOOR_EXPIRY_MS, () => {
 			talk.isStalled = true
 			this.#onLevel(0)
+		})
+	}
+
+	#expect(samples, at) {
+		const talk = this.#arriving
+		talk.playsFrom ??= at
+		talk.playsUntil = at + durationOf(samples)
+		this.#clock.after(Math.max(0, at - this.#clock.monotonic()), () => {
+			if (talk.isOver) return
+			if (talk.startedAt === undefined) this.#becomeAudible(talk)
+			this.#onLevel(levelOf(samples))
 		})
 	}
 

@@ -11,6 +11,7 @@ import { SAMPLE_RATE, samplesIn } from '../../../src/voice/pcm.js'
 import { MAX_OPUS_BYTES } from './packets.js'
 
 const frameSize = samplesIn(BLOCK_MS)
+const WARM_UP_BLOCKS = 4
 const FORMAT = { sampleRate: SAMPLE_RATE, channels: 1 }
 
 /** Wideband Opus, a block at a time. One pair serves a node, since one person talks at a time. */
@@ -28,7 +29,7 @@ export async function createCodec() {
 	const decoder = await createDecoder({ ...FORMAT, maxFrameSize: frameSize })
 
 	const conceal = () => decoder.decodePacketLoss(frameSize)
-	return {
+	const codec = {
 		conceal,
 		encode(samples, bitrate) {
 			encoder.setBitrate(bitrate)
@@ -52,4 +53,18 @@ export async function createCodec() {
 			decoder.free()
 		},
 	}
+	if (!isWarm) warmUp(codec)
+	return codec
+}
+
+let isWarm = false
+
+/** WebAssembly is compiled as it is first used, which would hold up a node's first talker. */
+function warmUp(codec) {
+	isWarm = true
+	const buzz = new Int16Array(frameSize).map((_, at) => (at % 120) * 100 - 6000)
+	for (let block = 0; block < WARM_UP_BLOCKS; block++) {
+		codec.decode(codec.encode(buzz, 14_000))
+	}
+	codec.conceal()
 }

@@ -56,9 +56,9 @@ export class Relay {
 	}
 
 	/** Adds a frame made on this node. */
-	originate(body) {
+	originate(body, madeAt = this.#clock.monotonic()) {
 		const index = this.frames.newest + 1
-		this.frames.add({ index, body, madeAt: this.#clock.monotonic() })
+		this.frames.add({ index, body, madeAt })
 		this.#forward([index])
 	}
 

@@ -120,11 +120,13 @@ export class LocalTransmission extends Transmission {
 
 	#sendBlock(samples) {
 		const index = this.relay.frames.newest + 1
-		const leadMs = index * BLOCK_MS - (this.clock.monotonic() - this.#startedAt)
+		const now = this.clock.monotonic()
+		const leadMs = index * BLOCK_MS - (now - this.#startedAt)
 		if (index > MAX_BLOCKS || leadMs > MAX_LEAD_MS) return
 		this.audience.play({ index, samples, waitMs: LOCAL_WAIT_MS })
 		this.relay.originate(
 			this.codec.encode(samples, opusBitrate(this.relay.links)),
+			now,
 		)
 	}
 }
