@@ -5,7 +5,7 @@ import { countCharacters } from '../profile/characters.js'
 import { colorField } from '../profile/fields.js'
 import { deviceIdField, itemIdField } from '../protocol/wire-fields.js'
 
-export const MAX_TITLE_CHARACTERS = 40
+const MAX_TITLE_CHARACTERS = 40
 export const MIN_ZONE_POINTS = 3
 export const MAX_ZONE_POINTS = 200
 /** One character can stack any number of accents; forty family emoji fit in this. */

@@ -2,7 +2,7 @@ const FOOT_M = 0.3048
 const MILE_M = 1609.344
 
 /** The small unit is used below 1,000 of it. */
-export const LENGTH_UNITS = {
+const LENGTH_UNITS = {
 	metric: [
 		{ symbol: 'm', metres: 1 },
 		{ symbol: 'km', metres: 1000 },

@@ -8,7 +8,7 @@ export const MAX_GAPS = 64
 /** About 6 KB. */
 export const MAX_REPORTS_SENT = 100
 
-export const sealedReport = v.pipe(
+const sealedReport = v.pipe(
 	v.instance(Uint8Array),
 	v.check(isReportSized, 'A position report has the wrong size'),
 )

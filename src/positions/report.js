@@ -7,7 +7,7 @@ const HEADER_BYTES = 16
 /** Latitude, longitude, heading, accuracy and the fix's age. A guest's source and callsign follow. */
 const BODY_BYTES = 13
 export const MIN_REPORT_BYTES = HEADER_BYTES + SEAL_OVERHEAD_BYTES + BODY_BYTES
-export const MAX_REPORT_BYTES = 255
+const MAX_REPORT_BYTES = 255
 export const MAX_GUEST_CALLSIGN_BYTES = MAX_REPORT_BYTES - MIN_REPORT_BYTES - 1
 
 /** About a centimetre. */

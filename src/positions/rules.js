@@ -5,7 +5,7 @@ export const STILL_INTERVAL_MS = 30_000
 export const MOVED_METRES = 5
 
 export const STALE_AFTER_MS = 5 * MINUTE_MS
-export const HIDDEN_AFTER_MS = 30 * MINUTE_MS
+const HIDDEN_AFTER_MS = 30 * MINUTE_MS
 /** TAK and LoRa users come and go, and nobody can remove them from a roster. */
 export const FORGET_GUEST_AFTER_MS = 24 * 60 * MINUTE_MS
 

@@ -114,7 +114,7 @@ function drawHealth({ links, nodes }) {
 	}
 }
 
-export const describeLeg = (from, to, units) =>
+const describeLeg = (from, to, units) =>
 	`${formatDistance(distance(from, to), units)} · ${formatBearing(bearing(from, to))}`
 
 function drawTool({ name, points }, units, theme) {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla'
+import { shallow } from 'zustand/vanilla/shallow'
 import { overlap } from './box-index.js'
 import { layOutLabels } from './labels.js'
 import { projectorFor } from './viewport.js'
@@ -6,6 +7,8 @@ import { projectorFor } from './viewport.js'
 /** Half of a 48-pixel target. */
 const TOUCH_RADIUS = 24
 const LABEL_TOUCH_PADDING = 6
+/** Each pin is a view, and a phone moves a few hundred of those smoothly. */
+const VIEW_BUDGET = 250
 
 /**
  * All that stands upright on the map: dots, markers and labels. What they look
@@ -14,7 +17,7 @@ const LABEL_TOUCH_PADDING = 6
  */
 export class PinBoard {
 	store = createStore(() => ({ pins: [] }))
-	/** By pin id: `{ pin, signature, place }`, where `place()` is where it is drawn now. */
+	/** By pin id: `{ pin, place, drawn, signature }`, where `place()` is where it is drawn now. */
 	#entries = new Map()
 	#layout = new Map()
 	#watchers = new Map()
@@ -28,26 +31,41 @@ export class PinBoard {
 		this.#layout = layOutLabels(ranked, { ...view, hidden }, this.#layout)
 
 		const before = this.#entries
-		let hasChanged = items.length !== before.size
 		this.#entries = new Map()
 		for (const { pin, point, place } of items) {
-			const next = { ...pin, label: this.#layout.get(pin.id)?.label ?? null }
-			const signature = JSON.stringify(next)
 			const held = before.get(pin.id)
-			const isSame = held?.signature === signature
-			hasChanged ||= !isSame
 			this.#entries.set(pin.id, {
-				pin: isSame ? held.pin : next,
-				signature,
+				pin,
 				place: place ?? (() => point),
+				drawn: held?.drawn,
+				signature: held?.signature,
 			})
 			if (!place && held && held.place() !== point) this.move(pin.id, point)
 		}
-		if (hasChanged) {
-			this.store.setState({
-				pins: [...this.#entries.values()].map(({ pin }) => pin),
-			})
-		}
+		const pins = this.#worthAView(items).map(({ pin }) => this.#labelled(pin))
+		if (!shallow(pins, this.store.getState().pins))
+			this.store.setState({ pins })
+	}
+
+	/** Past the budget, first those far off screen go without, and then those hidden in a huddle. */
+	#worthAView(items) {
+		if (items.length <= VIEW_BUDGET) return items
+		const near = items.filter(({ pin }) => this.#layout.has(pin.id))
+		if (near.length <= VIEW_BUDGET) return near
+		return near.filter(
+			({ pin, insists }) =>
+				insists || this.#layout.get(pin.id).leaderId === pin.id,
+		)
+	}
+
+	/** The same object for as long as the pin looks the same, so React skips it. */
+	#labelled(pin) {
+		const entry = this.#entries.get(pin.id)
+		const next = { ...pin, label: this.#layout.get(pin.id)?.label ?? null }
+		const signature = JSON.stringify(next)
+		if (signature !== entry.signature)
+			Object.assign(entry, { signature, drawn: next })
+		return entry.drawn
 	}
 
 	placeOf(id) {
@@ -70,7 +88,10 @@ export class PinBoard {
 
 	/** For a renderer that places pins in screen pixels, once the view has moved. */
 	redrawAll() {
-		for (const [id, { place }] of this.#entries) this.move(id, place())
+		for (const [id, draw] of this.#watchers) {
+			const point = this.placeOf(id)
+			if (point) draw(point)
+		}
 	}
 
 	/** The pins that a tap means: the nearest, with the rest of its huddle, or the one whose label was hit. */
@@ -87,14 +108,9 @@ export class PinBoard {
 		for (const { pin, place } of this.#entries.values()) {
 			if (pin.inert) continue
 			const { x, y } = project(place())
+			const label = labels && this.#layout.get(pin.id)?.label
 			const onLabel =
-				labels &&
-				pin.label &&
-				overlap(finger, {
-					...pin.label,
-					x: x + pin.label.x,
-					y: y + pin.label.y,
-				})
+				label && overlap(finger, { ...label, x: x + label.x, y: y + label.y })
 			const pixels = Math.min(
 				Math.hypot(x - tap.x, y - tap.y),
 				onLabel ? TOUCH_RADIUS / 2 : Infinity,

@@ -54,7 +54,9 @@ export class Scene {
 	#overlayItems = []
 	#scope = null
 	#frameRequest = null
+	#isCrowded = false
 	#gridKey
+
 	#pinsDrawnAt = -Infinity
 	#pinsDueAt = 0
 	#headsDrawnAt = -Infinity
@@ -220,20 +222,24 @@ export class Scene {
 		this.#pinsDueAt = Infinity
 		this.#headsAreDue = true
 		this.camera.keepTeamInView()
-		const { view, restingView, controls } = this.camera.store.getState()
+		const { view, restingView, following, controls } =
+			this.camera.store.getState()
 		const dots = [...this.#dots.values()].filter((dot) =>
 			isShown(dot, this.#look),
 		)
+		const isResting = view === restingView
+		// Changing it redraws every dot, which is no job for the middle of a drag.
+		if (isResting || following) this.#isCrowded = isCrowded(dots, view)
 		const moment = {
 			now: this.#client.positions.book.now(),
 			bearing: view.bearing,
-			crowded: isCrowded(dots, view),
+			crowded: this.#isCrowded,
 		}
 		const dotItems = dots.map((dot) => describeDot(dot, this.#look, moment))
 		this.pins.arrange(
 			[...this.#overlayItems, ...dotItems],
 			view,
-			view === restingView ? hiddenBoxes(controls, view) : undefined,
+			isResting ? hiddenBoxes(controls, view) : undefined,
 		)
 
 		const grid = planGrid(view, this.#client.profile.store.getState().units)

@@ -2,7 +2,7 @@ import { isLeap } from '../positions/trail.js'
 import { lineShape } from './shapes.js'
 
 /** Four missed reports: nobody knows which way they went meanwhile. */
-export const BREAK_AFTER_SECONDS = 120
+const BREAK_AFTER_SECONDS = 120
 /** From the newest stretch of a trail to its oldest. */
 const FADE = [1, 0.85, 0.7, 0.55, 0.42, 0.3]
 

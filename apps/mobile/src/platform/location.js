@@ -26,11 +26,14 @@ const LOCKED_OPTIONS = {
 	},
 }
 
+/** The watch and the task deliver the same fixes, not in step. One further behind than this means the clock was set. */
+const CLOCK_STEP_MS = 60_000
+
 export const canLocateWhileLocked = true
 
 const permissionListeners = new Set()
 let onLockedFix = null
-let newestTimestamp = null
+let newestTimestamp = -Infinity
 let lockedChange = Promise.resolve()
 
 export async function getLocationPermission() {
@@ -57,7 +60,8 @@ export function onLocationPermissionChange(listener) {
 function deliver(locations, onFix, { mayBeCached }) {
 	const now = mayBeCached ? Date.now() : locations.at(-1).timestamp
 	for (const { coords, timestamp } of locations) {
-		if (timestamp === newestTimestamp) continue
+		const behindMs = newestTimestamp - timestamp
+		if (behindMs >= 0 && behindMs < CLOCK_STEP_MS) continue
 		newestTimestamp = timestamp
 		onFix({
 			lat: coords.latitude,

@@ -112,6 +112,7 @@ function connect(map, { camera, pins, shapes }) {
 	map.on('move', () => camera.moved(viewOf(map)))
 	map.on('moveend', () => camera.moved(viewOf(map), { resting: true }))
 	map.on('mousemove', (event) => {
+		if (map.isMoving()) return
 		map.getCanvas().style.cursor = pins.pinsAt(pointOf(event), camera.view)
 			.length
 			? 'pointer'

@@ -48,13 +48,14 @@ function TeammateSheet({ panel, camera, close }) {
 	if (!teammate) return null
 
 	const { fix, label, status } = teammate
-	const origin = originOf(teammate)
+	const [seen, heard] = describeAges(teammate)
+
 	return (
 		<MapSheet
 			camera={camera}
 			focus={fix}
 			goThere={panel.goThere}
-			title={origin ? `${label} · ${origin}` : label}
+			title={label}
 			subtitle={
 				<Text
 					variant="caption"
@@ -62,13 +63,18 @@ function TeammateSheet({ panel, camera, close }) {
 					medium={status !== 'live'}
 					testID="teammate-age"
 				>
-					{describeAges(teammate)}
+					{[seen, originOf(teammate)].filter(Boolean).join(' · ')}
 				</Text>
 			}
 			onClose={close}
 			testID="teammate-sheet"
 		>
 			<Column gap="md">
+				{heard && (
+					<Text variant="caption" color="muted">
+						{fix ? `${heard}, with no newer fix` : heard}
+					</Text>
+				)}
 				{fix ? (
 					<>
 						<Readout

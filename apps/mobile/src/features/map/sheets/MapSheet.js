@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Sheet } from '@/ui'
 
-/** The sheet's handle, header and bottom margin. */
-const FRAME_HEIGHT = 96
+/** The sheet's handle and margins, and its title and subtitle at normal text size. */
+const FRAME_HEIGHT = 48
+const HEADER_HEIGHT = 48
 
 /**
  * A sheet that leaves the map usable. It slides `focus`, a point or a box, out
@@ -17,11 +18,15 @@ export function MapSheet({ camera, focus, goThere, children, ...props }) {
 		if (goThere) camera.show(focus)
 		else camera.reveal(focus)
 	})
+	const { fontScale } = useWindowDimensions()
 	const isMeasured = height > 0
 
 	useEffect(() => {
-		if (height) camera.avoid({ sheet: height + FRAME_HEIGHT })
-	}, [camera, height])
+		if (height)
+			camera.avoid({
+				sheet: height + FRAME_HEIGHT + HEADER_HEIGHT * Math.max(1, fontScale),
+			})
+	}, [camera, height, fontScale])
 	useEffect(() => {
 		if (isMeasured) showFocus()
 	}, [isMeasured])

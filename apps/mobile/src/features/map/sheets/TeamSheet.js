@@ -107,7 +107,7 @@ function TeammateRow({ teammate, own, onPress }) {
 			title={label}
 			subtitle={
 				<Text variant="caption" color={isLive ? 'muted' : 'warning'}>
-					{[describeAges(teammate), originOf(teammate)]
+					{[describeAges(teammate).join('\n'), originOf(teammate)]
 						.filter(Boolean)
 						.join(' · ')}
 				</Text>

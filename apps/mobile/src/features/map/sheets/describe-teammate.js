@@ -5,15 +5,13 @@ import { SOURCE_NAMES } from '@core/scene/dot-looks'
 const ageText = (ms, isFloor) =>
 	isFloor ? `at least ${formatDuration(ms)} ago` : formatAge(ms)
 
-/** How far a teammate's dot can be trusted. The fix and the contact are told apart once they differ. */
+/** How far a teammate's dot can be trusted, in one line, or in two once the fix is older than the contact. */
 export function describeAges({ fixAgeMs, contactAgeMs, ageIsFloor }) {
-	if (contactAgeMs === null) return 'No position yet'
+	if (contactAgeMs === null) return ['No position yet']
 	const heard = `Phone heard ${ageText(contactAgeMs, ageIsFloor)}`
-	if (fixAgeMs === null) return `No GPS fix\n${heard}`
+	if (fixAgeMs === null) return ['No GPS fix', heard]
 	const seen = `Last seen ${ageText(fixAgeMs, ageIsFloor)}`
-	return fixAgeMs - contactAgeMs > STILL_INTERVAL_MS
-		? `${seen}\n${heard}`
-		: seen
+	return fixAgeMs - contactAgeMs > STILL_INTERVAL_MS ? [seen, heard] : [seen]
 }
 
 export const originOf = ({ simulated, source }) =>
