@@ -122,7 +122,8 @@ export class LoraBridge {
 	}
 
 	#connect(Driver, plan) {
-		const { options, clock } = this.#context
+		const { options, clock, log } = this.#context
+		let lastFailure
 		const take = (kind) => (heard) => {
 			const { keys, protocol } = this.#wanted
 			if (!keys || !this.#settledRadio) return
@@ -134,6 +135,12 @@ export class LoraBridge {
 				text: take('text'),
 				position: take('position'),
 				garbage: () => this.#dropped++,
+			},
+			onFailure: ({ message }) => {
+				// It redials every few seconds, and the cause is worth one line.
+				if (message !== lastFailure)
+					log.warn(`The LoRa radio is away: ${message}`)
+				lastFailure = message
 			},
 			onChange: () => {
 				this.#queue.resume()

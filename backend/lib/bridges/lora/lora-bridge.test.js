@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { join } from 'node:path'
 import { describe, test } from 'node:test'
 import { encodeMessage } from '../../../../src/chat/message-body.js'
 import { loraReach } from '../../../../src/nodes/selectors.js'
@@ -6,6 +7,7 @@ import { sealEnvelope } from '../../../../src/protocol/envelope.js'
 import {
 	startTestNode,
 	startTestPhone,
+	temporaryDir,
 	until,
 } from '../../../../testing/index.js'
 import { startTestMesh } from '../../../../testing/mesh.js'
@@ -180,6 +182,19 @@ test('the public channel gets no text that was marked for the private one, or is
 	await until(() => radio.transmitted.length > 0)
 	assert.deepEqual(radio.transmitted, ['Alpha: for anyone'])
 	assert.equal(node.bridges.status().loraUnsent, 2)
+})
+
+test('a serial device that cannot be opened is searched for, and the log has the cause', async (t) => {
+	const path = join(temporaryDir(t), 'ttyACM0')
+	const node = await startTestNode(t, { lora: { path } })
+	const phone = await startTestPhone(t, node)
+	await configure(
+		phone,
+		node,
+		{ loraProtocol: 'meshtastic' },
+		{ loraState: 'searching' },
+	)
+	await until(() => /radio is away: .*No such file/.test(node.lines.join('\n')))
 })
 
 test('a node with no radio says so', async (t) => {

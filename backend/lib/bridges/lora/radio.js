@@ -4,8 +4,8 @@ import { Replies } from './replies.js'
 const REDIAL_MS = 3000
 /** Every write of its settings restarts a radio, so one that refuses is rarely asked again. */
 const RETRY_REFUSED_MS = 10 * 60_000
-/** A cable pulled from a network radio gives no sign but silence. */
-const CHECK_MS = 30_000
+/** A pulled cable may give no sign until the next write, on a serial port too. */
+export const CHECK_MS = 10_000
 /** More chores than this means that the radio is talking faster than it answers. */
 const MAX_WAITING_JOBS = 64
 
@@ -25,8 +25,8 @@ export class Radio {
 	#closed = false
 
 	/** `heard` takes text, position and garbage. */
-	constructor({ address, Driver, plan, clock, heard, onChange }) {
-		this.#options = { address, Driver, clock, heard, onChange }
+	constructor({ address, Driver, plan, clock, heard, onChange, onFailure }) {
+		this.#options = { address, Driver, clock, heard, onChange, onFailure }
 		this.#plan = plan
 		this.#dial()
 	}
@@ -81,24 +81,29 @@ export class Radio {
 				followUp: (job) => session.waiting < MAX_WAITING_JOBS && this.#run(job),
 			},
 		})
-		session.port = await openRadioPort(address, {
-			onData: (bytes) => session.driver.receive(bytes),
-			onClose: () => this.#end(session),
-		})
+		try {
+			session.port = await openRadioPort(address, {
+				onData: (bytes) => session.driver.receive(bytes),
+				onClose: (error) => this.#end(session, error),
+			})
+		} catch (error) {
+			return this.#end(session, error)
+		}
 		this.#session = session
 		if (this.#closed) return session.port.close()
 		session.cancelChecks = clock.every(CHECK_MS, () => {
-			if (this.problem !== 'refused') this.#run((driver) => driver.check())
+			if (session.waiting === 0) this.#run((driver) => driver.check())
 		})
 		this.#configure()
 	}
 
-	#end(session) {
+	#end(session, error) {
 		this.#session = undefined
 		session.cancelChecks?.()
 		session.cancelRetry?.()
 		session.replies.abandon(new Error('the radio is gone'))
 		if (this.#closed) return
+		if (error) this.#options.onFailure(error)
 		this.#setState('searching')
 		const { clock } = this.#options
 		this.#cancelRedial = clock.after(REDIAL_MS, () => this.#dial())
@@ -135,7 +140,7 @@ export class Radio {
 		session.waiting++
 		session.jobs = session.jobs
 			.then(() => session === this.#session && job(session.driver))
-			.catch(() => session.port.close())
+			.catch((error) => session.port.close(error))
 			.then(() => session.waiting--)
 		return session.jobs
 	}

@@ -10,7 +10,7 @@ import { MeshtasticRadio } from '../../../../testing/radios/meshtastic-radio.js'
 import { until } from '../../../../testing/until.js'
 import { MeshcoreDriver } from './meshcore.js'
 import { MeshtasticDriver } from './meshtastic.js'
-import { Radio } from './radio.js'
+import { CHECK_MS, Radio } from './radio.js'
 
 const privateChannel = { name: 'MeshTeam', key: Buffer.alloc(16, 7) }
 const OPEN = { transmit: true }
@@ -32,6 +32,7 @@ async function connectRadio(t, Driver, address, plan) {
 			garbage: () => heard.garbage++,
 		},
 		onChange() {},
+		onFailure() {},
 	})
 	t.after(() => radio.close())
 	await until(() => radio.state === 'ready')
@@ -127,7 +128,7 @@ for (const { Driver, StandIn, say, garbage } of PROTOCOLS) {
 				OPEN,
 			)
 			device.consume = () => Buffer.alloc(0)
-			await clock.advance(51_000)
+			await clock.advance(CHECK_MS + 21_000)
 			assert.equal(radio.state, 'searching')
 		})
 
@@ -144,7 +145,7 @@ for (const { Driver, StandIn, say, garbage } of PROTOCOLS) {
 				const device = new StandIn()
 				device.attach(cable.stdout, cable.stdin)
 
-				const { radio, heard } = await connectRadio(
+				const { radio, heard, clock } = await connectRadio(
 					t,
 					Driver,
 					{ path },
@@ -153,6 +154,8 @@ for (const { Driver, StandIn, say, garbage } of PROTOCOLS) {
 				say(device, 'over the wire')
 				await until(() => heard.texts[0]?.text === 'over the wire')
 				cable.kill('SIGKILL')
+				await once(cable, 'exit')
+				await clock.advance(CHECK_MS)
 				await until(() => radio.state === 'searching')
 			},
 		)

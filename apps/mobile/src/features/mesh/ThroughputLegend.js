@@ -3,18 +3,22 @@ import { radius, space, useTheme } from '@/theme'
 import { Text } from '@/ui'
 import { strokeOf, THROUGHPUT_BANDS } from './throughput'
 
-export function ThroughputLegend({ style }) {
+/** `brief` is one line, for the map, where each link has its figure beside it. */
+export function ThroughputLegend({ brief, style }) {
 	const { colors } = useTheme()
+	const bands = THROUGHPUT_BANDS.filter(({ range }) => range || !brief)
 	return (
-		<View style={style} testID="throughput-legend">
-			{THROUGHPUT_BANDS.map((band) => {
+		<View style={[styles.legend, style]} testID="throughput-legend">
+			{bands.map(({ name, range, ...band }) => {
 				const { color, width } = strokeOf(band, colors)
 				return (
-					<View key={band.label} style={styles.entry}>
+					<View key={name} style={styles.entry}>
 						<View
 							style={[styles.swatch, { backgroundColor: color, height: width }]}
 						/>
-						<Text variant="caption">{band.label}</Text>
+						<Text variant="caption">
+							{range && !brief ? `${name}: ${range}` : name}
+						</Text>
 					</View>
 				)
 			})}
@@ -23,6 +27,12 @@ export function ThroughputLegend({ style }) {
 }
 
 const styles = StyleSheet.create({
+	legend: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		columnGap: space.lg,
+		rowGap: space.xs,
+	},
 	entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 	swatch: { width: 20, borderRadius: radius.pill },
 })

@@ -12,7 +12,7 @@ const slowestFirst = (a, b) => (a.throughputKbps ?? 0) - (b.throughputKbps ?? 0)
 
 /** Fills most of the view, and grows past it when there are many nodes. */
 const graphHeight = (viewHeight, nodeCount) =>
-	Math.max(300, Math.min(480, viewHeight - 64), 36 * nodeCount)
+	Math.max(280, Math.min(480, viewHeight - 80), 36 * nodeCount)
 
 export function Topology({ nodes }) {
 	const { colors } = useTheme()
@@ -52,11 +52,5 @@ export function Topology({ nodes }) {
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: space.xl },
-	legend: {
-		marginTop: space.md,
-		flexDirection: 'row',
-		flexWrap: 'wrap',
-		columnGap: space.lg,
-		rowGap: space.xs,
-	},
+	legend: { marginTop: space.md },
 })

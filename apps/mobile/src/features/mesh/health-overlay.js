@@ -51,7 +51,7 @@ export function HealthLegend() {
 				`No GPS, not drawn: ${unplaced} of ${nodes.length} nodes`
 	return (
 		<View style={styles.card} testID="health-legend">
-			{unplaced < nodes.length && <ThroughputLegend />}
+			{unplaced < nodes.length && <ThroughputLegend brief />}
 			{note ? (
 				<Text variant="caption" color="muted">
 					{note}

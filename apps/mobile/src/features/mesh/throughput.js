@@ -7,11 +7,18 @@ export const THROUGHPUT_BANDS = [
 		fromKbps: 1000,
 		color: 'success',
 		width: 9,
-		label: 'Good: 1 Mbit/s and up',
+		name: 'Good',
+		range: '1 Mbit/s and up',
 	},
-	{ fromKbps: 150, color: AMBER, width: 6, label: 'Fair: 150 kbit/s and up' },
-	{ fromKbps: 0, color: 'danger', width: 4, label: 'Weak: slower' },
-	{ color: 'muted', width: 4, label: 'Not measured' },
+	{
+		fromKbps: 150,
+		color: AMBER,
+		width: 6,
+		name: 'Fair',
+		range: '150 kbit/s and up',
+	},
+	{ fromKbps: 0, color: 'danger', width: 4, name: 'Weak', range: 'slower' },
+	{ color: 'muted', width: 4, name: 'Not measured' },
 ]
 
 export const strokeOf = ({ color, width }, colors) => ({
