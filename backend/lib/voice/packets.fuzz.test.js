@@ -26,7 +26,11 @@ const packet = fc.oneof(
 	fc.record({ claim, asked: indexes }),
 	fc.record({
 		claim,
-		path: fc.record({ isLossy: fc.boolean(), delayMs: fc.nat(255) }),
+		path: fc.record({
+			isLossy: fc.boolean(),
+			isCrowded: fc.boolean(),
+			delayMs: fc.nat(255),
+		}),
 		lacking: indexes,
 		frames: fc.array(frame, { maxLength: 4 }),
 	}),

@@ -5,6 +5,8 @@ import { MAX_BLOCKS } from '../../../src/voice/limits.js'
 
 const FRAMES = 0
 const ASK = 1
+const LOSSY = 1
+const CROWDED = 2
 
 /** Twice the mean size. It keeps a packet with all its copies in one datagram. */
 export const MAX_OPUS_BYTES = 220
@@ -36,7 +38,13 @@ const frame = v.union([
 ])
 const packet = v.union([
 	v.tupleWithRest(
-		[v.literal(FRAMES), ...claim, v.boolean(), wholeNumber(0, MAX_MS), indexes],
+		[
+			v.literal(FRAMES),
+			...claim,
+			wholeNumber(0, LOSSY | CROWDED),
+			wholeNumber(0, MAX_MS),
+			indexes,
+		],
 		frame,
 	),
 	v.strictTuple([v.literal(ASK), ...claim, indexes]),
@@ -56,7 +64,7 @@ export function encodeFrames({ claim, path, lacking, frames }) {
 	return encoder.encode([
 		FRAMES,
 		...packClaim(claim),
-		path.isLossy,
+		(path.isLossy ? LOSSY : 0) | (path.isCrowded ? CROWDED : 0),
 		toByte(path.delayMs),
 		lacking,
 		...frames.map(({ index, ageMs, body }) => [
@@ -82,10 +90,14 @@ export function decodePacket(bytes) {
 	const claim = { round, draw, origin: origin.toString(16).padStart(8, '0') }
 	if (type === ASK) return { claim, asked: rest[0] }
 
-	const [isLossy, delayMs, lacking, ...frames] = rest
+	const [flags, delayMs, lacking, ...frames] = rest
 	return {
 		claim,
-		path: { isLossy, delayMs },
+		path: {
+			isLossy: (flags & LOSSY) > 0,
+			isCrowded: (flags & CROWDED) > 0,
+			delayMs,
+		},
 		lacking,
 		frames: frames.map(([index, age, body]) => ({
 			index,

@@ -24,13 +24,13 @@ export class Playout {
 
 	/** With `flush`, nothing more is waited for. */
 	advance({ flush = false } = {}) {
-		const { frames, isLossy } = this.#relay
+		const { frames, path } = this.#relay
 		this.#cancelWait?.()
 		this.#next ??= this.#firstPlayable()
 		// Where silence is likely a fade, one concealed block softens its edge. Elsewhere it is
 		// the talker's phone running late, and the speech is still to come.
 		const last =
-			frames.newest + (isLossy && !flush && frames.newest > 0 ? 1 : 0)
+			frames.newest + (path.isLossy && !flush && frames.newest > 0 ? 1 : 0)
 		for (; this.#next <= Math.min(last, MAX_BLOCKS + 1); this.#next++) {
 			if (this.#next >= frames.endIndex) return this.#audience.end()
 			const opus = frames.get(this.#next)?.body

@@ -3,7 +3,7 @@ import { Asker } from './asker.js'
 import { FrameStore } from './frame-store.js'
 import { Hop } from './hop.js'
 import { MAX_ASKED, encodeAsk, encodeFrames } from './packets.js'
-import { DIRECT_PATH, extendPath, repairWindowMs } from './repair-policy.js'
+import { isCrowded, extendPath, repairWindowMs } from './repair-policy.js'
 
 const SEND_OPTIONS = { lane: 'voice', reliable: false }
 /** No later packet will show that the last one was lost, so it is sent again. */
@@ -17,12 +17,14 @@ const MAX_END_REPEATS = 10
  */
 export class Relay {
 	frames = new FrameStore()
+	/** What is known of the way from the talker's node to this one. */
+	path = { isLossy: false, isCrowded: false, delayMs: 0 }
 
 	#claim
 	#mesh
 	#clock
 	#hops = new Map()
-	#path = DIRECT_PATH
+	#unsent = []
 	#upstream
 	#asker
 
@@ -40,11 +42,7 @@ export class Relay {
 
 	/** How long after it was made a frame is due at this node's phones. */
 	get windowMs() {
-		return repairWindowMs(this.#path)
-	}
-
-	get isLossy() {
-		return this.#path.isLossy
+		return repairWindowMs(this.path)
 	}
 
 	/** The links on which this node passes the transmission on. */
@@ -59,7 +57,11 @@ export class Relay {
 	originate(body, madeAt = this.#clock.monotonic()) {
 		const index = this.frames.newest + 1
 		this.frames.add({ index, body, madeAt })
-		this.#forward([index])
+		if (index === 0) this.path.isCrowded = this.#isCrowded()
+		this.#unsent.push(index)
+		// On a crowded channel frames go in pairs, which saves half of the headers.
+		if (this.path.isCrowded && body && index % 2 === 1) return
+		this.#forward(this.#unsent.splice(0))
 	}
 
 	/** Returns whether the packet held anything new. */
@@ -74,9 +76,10 @@ export class Relay {
 
 		// The window never narrows within a transmission, since listeners would hear it move.
 		const { isLossy, delayMs } = extendPath(path, link)
-		this.#path = {
-			isLossy: isLossy || this.#path.isLossy,
-			delayMs: this.#upstream ? this.#path.delayMs : delayMs,
+		this.path = {
+			isCrowded: path.isCrowded,
+			isLossy: isLossy || this.path.isLossy,
+			delayMs: this.#upstream ? this.path.delayMs : delayMs,
 		}
 		this.#upstream = link.id
 		if (fresh.length > 0) this.#forward(fresh)
@@ -91,7 +94,15 @@ export class Relay {
 
 	/** The path is worse than its probes said. */
 	widenWindow() {
-		this.#path = { ...this.#path, isLossy: true }
+		this.path = { ...this.path, isLossy: true }
+	}
+
+	#isCrowded() {
+		const { links } = this
+		const reachable = this.#mesh.graph().nodes.filter((node) => node.reachable)
+		return (
+			links.length > 0 && isCrowded({ otherNodes: reachable.length - 1, links })
+		)
 	}
 
 	#forward(fresh) {
@@ -113,7 +124,7 @@ export class Relay {
 
 	/** Nodes further on may have longer to wait than this one, so the widest window counts. */
 	#missing() {
-		const widestMs = repairWindowMs({ ...this.#path, isLossy: true })
+		const widestMs = repairWindowMs({ ...this.path, isLossy: true })
 		const missing = this.frames.missing(this.#clock.monotonic() - widestMs)
 		return missing.slice(0, MAX_ASKED)
 	}
@@ -131,7 +142,7 @@ export class Relay {
 		const now = this.#clock.monotonic()
 		return encodeFrames({
 			claim: this.#claim,
-			path: this.#path,
+			path: this.path,
 			lacking: this.#missing(),
 			frames: frames.map((frame) => ({ ...frame, ageMs: now - frame.madeAt })),
 		})

@@ -4,6 +4,8 @@ import { BLOCK_MS } from '../../../src/voice/limits.js'
 const REPAIR_BUDGET_MS = 315
 /** Time for one repeat of a rare loss, which only the next packet reveals. */
 const CLEAN_WINDOW_MS = BLOCK_MS + 10
+/** Queues come and go on a crowded channel, too fast to measure, and each hop meets them anew. */
+const CROWDED_HOP_MS = 40
 const LOSSY_FROM = 0.02
 /** Copies are added until no more frames than this stay missing. */
 const GOOD_ENOUGH = 0.03
@@ -12,22 +14,34 @@ const MAX_COPIES = 3
 /** When more asks than this bring nothing, their airtime does more good as copies. */
 const ASKING_WASTES_FROM = 0.8
 
+/** One link's air rate with no repair. */
+const CLEAN_KBPS = 36
+const USUAL_CHANNEL_KBPS = 400
+/** Past this share of the channel, voice leaves too little for the bursts of everything else. */
+const CROWDED_FROM = 0.45
+
 /** Headers of a datagram on the air, and our own seal. */
 export const PACKET_OVERHEAD_BYTES = 144
 
 const clamp = (value, min, max) => Math.max(min, Math.min(max, value))
 
-export const DIRECT_PATH = Object.freeze({ isLossy: false, delayMs: 0 })
-
 export const isLossy = (link) => link.lossIn >= LOSSY_FROM
 
+/** All nodes in range share one channel, and a transmission crosses it once for each of them. */
+export function isCrowded({ otherNodes, links }) {
+	const rates = links.map((link) => link.throughputKbps ?? USUAL_CHANNEL_KBPS)
+	return otherNodes * CLEAN_KBPS > CROWDED_FROM * Math.max(0, ...rates)
+}
+
 export const extendPath = (path, link) => ({
+	...path,
 	isLossy: path.isLossy || isLossy(link),
-	delayMs: path.delayMs + link.rttMs / 2,
+	delayMs: path.delayMs + (path.isCrowded ? CROWDED_HOP_MS : link.rttMs / 2),
 })
 
 /** How long a frame may be held up on its way and still be played. */
 export function repairWindowMs(path) {
+	if (path.isCrowded) return REPAIR_BUDGET_MS + path.delayMs
 	const clean = CLEAN_WINDOW_MS + path.delayMs
 	return path.isLossy ? Math.max(clean, REPAIR_BUDGET_MS - path.delayMs) : clean
 }
@@ -67,9 +81,9 @@ export function budgetKbps(link) {
 }
 
 /** Leaves more of the budget for repair when any first hop needs it. */
-export function opusBitrate(links) {
+export function opusBitrate({ links, path }) {
 	const loss = Math.max(0, ...links.map((link) => link.lossOut))
 	const budget = Math.min(...links.map(budgetKbps))
 	if (loss > 0.55 || budget < 35) return 9000
-	return loss > 0.12 || budget < 45 ? 11_000 : 14_000
+	return loss > 0.12 || budget < 45 || path.isCrowded ? 11_000 : 14_000
 }

@@ -125,7 +125,7 @@ export class LocalTransmission extends Transmission {
 		if (index > MAX_BLOCKS || leadMs > MAX_LEAD_MS) return
 		this.audience.play({ index, samples, waitMs: LOCAL_WAIT_MS })
 		this.relay.originate(
-			this.codec.encode(samples, opusBitrate(this.relay.links)),
+			this.codec.encode(samples, opusBitrate(this.relay)),
 			now,
 		)
 	}
