@@ -97,6 +97,8 @@ export class AudioRecorder {
 }
 
 export const AudioManager = {
+	setAudioSessionOptions: jest.fn(),
+	setAudioSessionActivity: jest.fn(async () => {}),
 	disableSessionManagement: jest.fn(),
 	observeAudioInterruptions: jest.fn(),
 	addSystemEventListener: listen,

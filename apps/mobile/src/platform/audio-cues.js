@@ -1,4 +1,5 @@
 import { createAudioPlayer } from 'expo-audio'
+import { audioStatus } from './audio'
 
 const SOURCES = {
 	granted: require('../../assets/cues/granted.wav'),
@@ -18,6 +19,7 @@ export function loadCues() {
 }
 
 export async function playCue(name) {
+	if (audioStatus.getState().isSilenced) return
 	loadCues()
 	const player = players.get(name)
 	try {

@@ -44,6 +44,20 @@ function onInterruption({ type }) {
 	else joinChannel()
 }
 
+/**
+ * iOS mutes vibration and system sounds while a microphone runs, which here is always.
+ * Only this library has the switch, so it has the session for a moment before handing it over.
+ */
+async function allowHapticsWhileRecording() {
+	AudioManager.setAudioSessionOptions({
+		iosCategory: 'playAndRecord',
+		iosMode: 'default',
+		iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
+		iosAllowHaptics: true,
+	})
+	await AudioManager.setAudioSessionActivity(true)
+}
+
 /** Fails while a call has the audio session. */
 async function activate() {
 	if (speaker.isRunning) return
@@ -51,6 +65,7 @@ async function activate() {
 		'interruption',
 		onInterruption,
 	)
+	if (IS_IOS) await allowHapticsWhileRecording()
 	AudioManager.disableSessionManagement()
 	await setAudioModeAsync(MODE)
 	await setIsAudioActiveAsync(true)

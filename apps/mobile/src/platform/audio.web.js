@@ -78,13 +78,13 @@ async function getStream() {
 async function openMicrophone({ onSamples, onInterrupted }) {
 	resume()
 	await loadWorklet()
+	const stream = await getStream()
 	const tap = new AudioWorkletNode(context, 'microphone', {
 		numberOfOutputs: 0,
 		channelCount: 1,
 		channelCountMode: 'explicit',
 	})
 	const resampler = new Resampler({ from: context.sampleRate, to: SAMPLE_RATE })
-	const stream = await getStream()
 	const [track] = stream.getAudioTracks()
 	const source = context.createMediaStreamSource(stream)
 	tap.port.onmessage = ({ data }) => onSamples(fromFloats(resampler.push(data)))

@@ -10,6 +10,7 @@ import {
 } from 'expo-audio'
 import { AppState, Platform } from 'react-native'
 import {
+	AudioManager,
 	PlaybackNotificationManager,
 	RecordingNotificationManager,
 	engine,
@@ -123,6 +124,8 @@ test('joining sets up the background session, and on Android both service types'
 	expect(RecordingNotificationManager.show).toHaveBeenCalledTimes(
 		IS_IOS ? 0 : 1,
 	)
+	const [[session] = []] = AudioManager.setAudioSessionOptions.mock.calls
+	expect(session?.iosAllowHaptics ?? false).toBe(IS_IOS)
 	expect(engine.recorder?.isRecording() ?? false).toBe(IS_IOS)
 })
 
