@@ -187,7 +187,7 @@ test('one phone in a long thread', async (t) => {
 			await id('quick-replies-edit').click()
 			await id('reply-row').first().click()
 			await id('reply-text').fill('Roger')
-			await id('reply-save').click()
+			await page.getByRole('button', { name: 'Save' }).click()
 			await page.getByLabel('Move Roger down').click()
 			await untilEqual(firstThree, ['On my way', 'Roger', 'Status?'])
 

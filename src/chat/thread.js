@@ -54,9 +54,11 @@ export class Thread {
 	show(records, counts) {
 		const { messages, hasOlder, hasNewer } = this.store.getState()
 		const inside = records.filter(
-			({ id }) =>
-				(!hasOlder || id >= messages[0]?.id) &&
-				(!hasNewer || id <= messages.at(-1)?.id),
+			(record) =>
+				(!hasOlder || record.id >= messages[0]?.id) &&
+				(!hasNewer || record.id <= messages.at(-1)?.id) &&
+				// A sent message is shown before it is stored, and need not be drawn again after.
+				!messages.includes(record),
 		)
 		const shown = { ...this.#with(inside), ...counts }
 		this.store.setState(

@@ -25,14 +25,16 @@ export class PhotoDownloads {
 		})
 		parts.link.on('photo_progress', ({ blobId, have }) => {
 			for (const download of this.#downloads.values()) {
-				if (download.blobId === blobId) download.nodeHas = have
+				if (download.blobId !== blobId) continue
+				download.nodeHas = have
+				download.news++
 			}
 			this.#pump()
 		})
 	}
 
 	add(photos) {
-		const added = photos.map((photo) => ({ ...photo, have: 0 }))
+		const added = photos.map((photo) => ({ ...photo, have: 0, news: 0 }))
 		for (const download of added) this.#downloads.set(download.id, download)
 		this.#ask(added)
 	}
@@ -54,7 +56,10 @@ export class PhotoDownloads {
 		if (!this.#parts.link.isConnected) return
 		await this.#attempt(downloads, async () => {
 			const have = await this.#parts.chunks.status(downloads)
-			downloads.forEach((download, index) => (download.nodeHas = have[index]))
+			// News of progress can be handled before an answer that left the node ahead of it.
+			for (const [index, download] of downloads.entries()) {
+				download.nodeHas = Math.max(download.nodeHas, have[index])
+			}
 		})
 		this.#pump()
 	}
@@ -100,11 +105,15 @@ export class PhotoDownloads {
 		download.blob ??= new Uint8Array(size)
 		const read = async (offset, length) => {
 			const fields = { blobId, offset, length }
+			const { news } = download
 			const { bytes } = await this.#parts.chunks.request('photo_read', fields)
 			if (offset !== download.have) return
 			download.blob.set(bytes, offset)
 			download.have += bytes.length
-			if (bytes.length < length) download.nodeHas = download.have
+			// The node has dropped its copy, unless it has reported more since.
+			if (bytes.length < length && download.news === news) {
+				download.nodeHas = download.have
+			}
 			this.#report(download, undefined)
 		}
 		const end = () => this.#available(download)

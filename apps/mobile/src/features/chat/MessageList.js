@@ -10,6 +10,7 @@ import {
 } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 import { useClient } from '@/client/ClientProvider'
 import { useAppVisible } from '@/platform/app-state'
 import { makeStyles, radius, space } from '@/theme'
@@ -46,6 +47,7 @@ export function MessageList({
 	const list = useRef()
 	const { messages, hasOlder, hasNewer, unread, firstUnreadId } = useStore(
 		chat.store,
+		useShallow((thread) => thread),
 	)
 	const { atEnd, firstId, look } = useReading(chat, list)
 	const appVisible = useAppVisible()

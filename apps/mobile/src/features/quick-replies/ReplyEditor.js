@@ -1,21 +1,23 @@
 import { MAX_QUICK_REPLY_CHARACTERS, quickReplyField } from '@core/chat/fields'
 import { countCharacters } from '@core/profile/characters'
 import { fieldProblem } from '@core/profile/fields'
-import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import Trash from 'lucide-react-native/icons/trash'
 import { useClient } from '@/client/ClientProvider'
-import { space } from '@/theme'
-import { Button, confirm, Field, Sheet, showError, useAction } from '@/ui'
+import { FormSheet } from '@/features/annotations/FormSheet'
+import { Button, confirm, Field, showError, useForm } from '@/ui'
 
 /** Edits `reply`, or adds it if it has no id yet. */
 export function ReplyEditor({ reply: { id, text: saved }, onClose }) {
 	const { quickReplies } = useClient()
-	const [text, setText] = useState(saved)
-	const saving = useAction(async () => {
-		await (id ? quickReplies.edit(id, text) : quickReplies.add(text))
-		onClose()
+	const form = useForm({
+		initial: { text: saved },
+		async onSubmit({ text }) {
+			await (id ? quickReplies.edit(id, text) : quickReplies.add(text))
+			onClose()
+		},
 	})
-	const tooLong = text.trim() && fieldProblem(quickReplyField, text)
+	const field = form.field('text')
+	const text = field.value.trim()
 
 	async function remove() {
 		const confirmed = await confirm({
@@ -29,56 +31,31 @@ export function ReplyEditor({ reply: { id, text: saved }, onClose }) {
 		onClose()
 	}
 
-	async function leave() {
-		const discard =
-			text.trim() === saved ||
-			(await confirm({
-				title: 'Discard what you typed?',
-				confirmLabel: 'Discard',
-				cancelLabel: 'Keep editing',
-				destructive: true,
-			}))
-		if (discard) onClose()
-	}
-
 	return (
-		<Sheet
-			open
-			onClose={leave}
+		<FormSheet
 			title={id ? 'Edit the reply' : 'Add a reply'}
-			style={styles.form}
+			form={form}
+			hasChanges={text !== saved}
+			onClose={onClose}
 			testID="reply-editor"
 		>
 			<Field
+				{...field}
 				label="Reply"
-				value={text}
-				onChangeText={(next) => {
-					setText(next)
-					saving.clearError()
-				}}
-				onSubmitEditing={() => saving.run()}
-				hint={`${countCharacters(text.trim())} of ${MAX_QUICK_REPLY_CHARACTERS}`}
-				error={tooLong || saving.error}
+				hint={`${countCharacters(text)} of ${MAX_QUICK_REPLY_CHARACTERS}`}
+				error={(text && fieldProblem(quickReplyField, text)) || field.error}
 				autoFocus
-				enterKeyHint="done"
 				testID="reply-text"
-			/>
-			<Button
-				label="Save"
-				busy={saving.busy}
-				onPress={() => saving.run()}
-				testID="reply-save"
 			/>
 			{id && (
 				<Button
 					label="Delete"
-					variant="quiet"
+					icon={Trash}
+					variant="secondary"
 					onPress={() => remove().catch(showError)}
 					testID="reply-delete"
 				/>
 			)}
-		</Sheet>
+		</FormSheet>
 	)
 }
-
-const styles = StyleSheet.create({ form: { gap: space.md } })

@@ -16,7 +16,7 @@ test('a reply that is too long is refused beside its field, and leaving asks fir
 	expect(screen.getByText(/at most 60 characters/)).toBeOnTheScreen()
 
 	await userEvent.press(screen.getByTestId('sheet-close'))
-	expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen()
+	expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
 })
 
 test('a full list says so, and takes no more', async () => {
