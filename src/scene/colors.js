@@ -8,6 +8,7 @@ export const MAP_COLORS = {
 		road: '#8C8778',
 		casing: '#FFFFFF',
 		tool: '#14171C',
+		layerBrightness: 1,
 	},
 	dark: {
 		land: '#181D25',
@@ -17,6 +18,8 @@ export const MAP_COLORS = {
 		road: '#6B7688',
 		casing: '#0E1116',
 		tool: '#F2F4F7',
+		// A paper-white map at night would blind its reader.
+		layerBrightness: 0.55,
 	},
 }
 

@@ -66,7 +66,11 @@ export function MapControls({ camera, layers, failure, panels }) {
 						/>
 					)}
 					<LocationPrompt />
-					{showsHealth && <HealthLegend />}
+					{showsHealth && !sheet && (
+						<View style={styles.legend}>
+							<HealthLegend />
+						</View>
+					)}
 				</View>
 				<View style={styles.stack}>
 					<IconButton
@@ -139,5 +143,6 @@ const styles = StyleSheet.create({
 		justifyContent: 'space-between',
 		gap: space.md,
 	},
+	legend: { alignSelf: 'flex-start', pointerEvents: 'none' },
 	stack: { ...passThrough, alignItems: 'center', gap: space.md },
 })

@@ -120,7 +120,16 @@ function vectorLook(sourceLayer, colors) {
 
 /** By type, the source and the style layers for one of the user's map layers. */
 const DRAWERS = {
-	raster: (layer, base) => [tileSource(layer), [{ ...base, type: 'raster' }]],
+	raster: (layer, base, colors) => [
+		tileSource(layer),
+		[
+			{
+				...base,
+				type: 'raster',
+				paint: { 'raster-brightness-max': colors.layerBrightness },
+			},
+		],
+	],
 	vector: (layer, base, colors) => [
 		tileSource(layer),
 		layer.sourceLayers.flatMap((name) =>
@@ -130,7 +139,11 @@ const DRAWERS = {
 			),
 		),
 	],
-	image: ({ url, corners, opacity = 1, minZoom = 0, maxZoom = 24 }, base) => [
+	image: (
+		{ url, corners, opacity = 1, minZoom = 0, maxZoom = 24 },
+		base,
+		colors,
+	) => [
 		{ type: 'image', url, coordinates: corners },
 		[
 			{
@@ -138,7 +151,11 @@ const DRAWERS = {
 				type: 'raster',
 				minzoom: minZoom,
 				maxzoom: maxZoom,
-				paint: { 'raster-opacity': opacity, 'raster-fade-duration': 0 },
+				paint: {
+					'raster-opacity': opacity,
+					'raster-fade-duration': 0,
+					'raster-brightness-max': colors.layerBrightness,
+				},
 			},
 		],
 	],
