@@ -65,6 +65,10 @@ export class Neighbours extends EventEmitter {
 		return Math.min(MAX_PROBE_MS, PROBE_MS * crowd ** CROWDING)
 	}
 
+	get isTalking() {
+		return [...this.#byId.values()].some(({ link }) => link.isTalking)
+	}
+
 	ids() {
 		return [...this.#byId.keys()].filter((id) => this.get(id))
 	}

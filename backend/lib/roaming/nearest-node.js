@@ -8,6 +8,8 @@ import { createLocalClients } from './local-clients.js'
 const CHECK_EVERY_MS = 3000
 /** A browser cannot move, and some phones are on no node's Wi-Fi: asking costs air. */
 const MAX_ASK_GAP_MS = 2 * 60 * 1000
+/** Every phone is checked in one tick, so the questions can share a datagram. */
+const ASK_TOGETHER_MS = 250
 
 const messageSchema = v.object({
 	type: v.picklist(['who_has', 'i_have']),
@@ -50,7 +52,8 @@ export function steerPhones({ options, clock, mesh, phones }) {
 			askAt: now + gapMs,
 			gapMs: Math.min(MAX_ASK_GAP_MS, 2 * gapMs),
 		})
-		mesh.broadcast('roaming', pack({ type: 'who_has', device }))
+		const question = pack({ type: 'who_has', device })
+		mesh.broadcast('roaming', question, { waitMs: ASK_TOGETHER_MS })
 	}
 
 	function redirect(device, nodeId) {

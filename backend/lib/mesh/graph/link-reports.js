@@ -93,9 +93,11 @@ export class LinkReports {
 		this.#graph.forgetLongSilent()
 		const old = this.#graph.get(this.#nodeId)
 		const report = this.#ownReport()
+		if (shapeOf(report) !== shapeOf(old)) return this.#adopt(report)
+		// Voice moves every link's figures at once, and their reports would crowd it out.
+		if (this.#neighbours.isTalking) return
 		const isNews =
 			this.#graph.ageOf(this.#nodeId) >= REFRESH_EVERY * intervalMs ||
-			shapeOf(report) !== shapeOf(old) ||
 			report.links.some((link, index) => hasMoved(link, old.links[index]))
 		if (isNews) this.#adopt(report)
 	}

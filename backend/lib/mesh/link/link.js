@@ -60,6 +60,10 @@ export class Link {
 		}
 	}
 
+	get isTalking() {
+		return this.#clock.monotonic() < this.#scheduler.talkEndsAt
+	}
+
 	send(message) {
 		const isBatched =
 			message.replaces !== undefined && this.#path.pacer.isCongested
