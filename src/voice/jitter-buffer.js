@@ -23,6 +23,7 @@ const newTalk = (marginMs) => ({
 	opening: [],
 	start: undefined,
 	index: 0,
+	fullWaitMs: 0,
 	shiftedMs: 0,
 	spares: [],
 	underruns: 0,
@@ -112,9 +113,10 @@ export class JitterBuffer {
 		talk.index = index
 
 		const due = () => talk.start + index * BLOCK_MS
-		// A block that the node held to its last moment says nothing about the delay being too short.
-		const excusedMs = waitMs < 0 ? BLOCK_MS : 1
-		if (now - due() > excusedMs) this.#underrun(now - due())
+		// A block that is late only for having been repaired is no reason to delay the rest.
+		talk.fullWaitMs = Math.max(talk.fullWaitMs, waitMs)
+		const repairMs = talk.fullWaitMs - waitMs
+		if (now - due() > repairMs + 1) this.#underrun(now - due())
 		const shift = this.#shiftFor(due() - wantedAt, this.#isPause(samples))
 		this.#shift(shift)
 		if (shift >= 0) this.#enqueue(samples, due(), now)

@@ -68,6 +68,16 @@ test('a lone slip trims a little instead of moving the speech', async () => {
 	assert.equal(delays.at(7), 80)
 })
 
+test('blocks that were repaired too late are cut short, and move nothing', async () => {
+	const isRepaired = (index) => index > 5 && index % 10 === 0
+	const { delays } = await createSpeaker()(
+		60,
+		(index) => (isRepaired(index) ? 350 : 0),
+		(index) => (isRepaired(index) ? 0 : 290),
+	)
+	assert.equal(delays.at(-2), 330)
+})
+
 test('a path that turns slower is followed', async () => {
 	const { delays, lostMs } = await createSpeaker()(100, (index) =>
 		index > 4 ? 100 : 0,
