@@ -57,7 +57,11 @@ export class Relay {
 	originate(body, madeAt = this.#clock.monotonic()) {
 		const index = this.frames.newest + 1
 		this.frames.add({ index, body, madeAt })
-		if (index === 0) this.path.isCrowded = this.#isCrowded()
+		if (index === 0) {
+			const { nodes } = this.#mesh.graph()
+			const otherNodes = nodes.filter(({ hops }) => hops > 0).length
+			this.path.isCrowded = isCrowded({ otherNodes, links: this.links })
+		}
 		this.#unsent.push(index)
 		// On a crowded channel frames go in pairs, which saves half of the headers.
 		if (this.path.isCrowded && body && index % 2 === 1) return
@@ -95,14 +99,6 @@ export class Relay {
 	/** The path is worse than its probes said. */
 	widenWindow() {
 		this.path = { ...this.path, isLossy: true }
-	}
-
-	#isCrowded() {
-		const { links } = this
-		const reachable = this.#mesh.graph().nodes.filter((node) => node.reachable)
-		return (
-			links.length > 0 && isCrowded({ otherNodes: reachable.length - 1, links })
-		)
 	}
 
 	#forward(fresh) {

@@ -17,6 +17,8 @@ const ASKING_WASTES_FROM = 0.8
 /** One link's air rate with no repair. */
 const CLEAN_KBPS = 36
 const USUAL_CHANNEL_KBPS = 400
+/** Lower estimates are often noise, and must not cost a small mesh its short delay. */
+const SLOWEST_CHANNEL_KBPS = 250
 /** Past this share of the channel, voice leaves too little for the bursts of everything else. */
 const CROWDED_FROM = 0.45
 
@@ -30,7 +32,10 @@ export const isLossy = (link) => link.lossIn >= LOSSY_FROM
 /** All nodes in range share one channel, and a transmission crosses it once for each of them. */
 export function isCrowded({ otherNodes, links }) {
 	const rates = links.map((link) => link.throughputKbps ?? USUAL_CHANNEL_KBPS)
-	return otherNodes * CLEAN_KBPS > CROWDED_FROM * Math.max(0, ...rates)
+	return (
+		otherNodes * CLEAN_KBPS >
+		CROWDED_FROM * Math.max(SLOWEST_CHANNEL_KBPS, ...rates)
+	)
 }
 
 export const extendPath = (path, link) => ({

@@ -52,6 +52,8 @@ export class CapacityGauge {
 
 	/** Real traffic shows the limit when it queues, and otherwise only a lower bound. */
 	onTraffic(rate, { isLimit }, now) {
+		// With nothing to raise, a trickle of traffic would pass for the capacity.
+		if (!isLimit && this.rate === null) return
 		if (isLimit || rate > this.rate) this.#add(rate)
 		this.#measuredAt = now
 	}
