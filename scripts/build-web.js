@@ -27,7 +27,8 @@ const INPUTS = [
 ]
 // Metro cannot bundle a worker, so these are served as they come.
 const MAPLIBRE_WORKER = ['maplibre-gl-worker.mjs', 'maplibre-gl-shared.mjs']
-const COMPRESSIBLE = /\.(m?js|css|html|json|geojson|svg|ttf|wasm|pbf|wav)$/
+// Not sounds: players ask for them by range, and a browser cannot cache one address in both forms.
+const COMPRESSIBLE = /\.(m?js|css|html|json|geojson|svg|ttf|wasm|pbf)$/
 const QUICK_BROTLI_QUALITY = 4
 
 function inApp(name) {
