@@ -12,9 +12,10 @@ export function useLayers() {
 	)
 
 	/** Switches the layer on, and brings the map to it. */
-	function zoomTo({ id, savedAs, bbox, minZoom }) {
+	function zoomTo({ id, savedAs, bbox, minZoom, tileSize }) {
 		client.layers.setShown(savedAs ?? id, true)
-		zoomToBox(bbox, { minZoom: minZoom ?? undefined })
+		// Tiles of 512 pixels first show one level later than those of 256.
+		zoomToBox(bbox, { minZoom: (minZoom ?? 0) + (tileSize > 256 ? 1 : 0) })
 		router.dismissTo('/')
 	}
 
