@@ -3,8 +3,16 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme'
 import { radius } from '@/theme'
 import { Text } from './Text'
 
+/** Two, since callsigns often share their first word: "Team 1", "Team 2". */
+const initialsOf = (callsign) =>
+	callsign
+		.trim()
+		.split(/\s+/, 2)
+		.map((word) => splitGraphemes(word).next().value)
+		.join('')
+		.toUpperCase()
+
 export function Avatar({ callsign, color, size = 40, style, ...props }) {
-	const [initial = ''] = splitGraphemes(callsign?.trim() ?? '')
 	return (
 		<View
 			aria-hidden
@@ -19,9 +27,9 @@ export function Avatar({ callsign, color, size = 40, style, ...props }) {
 				medium
 				color="onTeam"
 				allowFontScaling={false}
-				style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
+				style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
 			>
-				{initial.toUpperCase()}
+				{initialsOf(callsign ?? '')}
 			</Text>
 		</View>
 	)
