@@ -1,0 +1,3 @@
+# The flows in steps/ are parts of the others.
+flows:
+  - '*'
