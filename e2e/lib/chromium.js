@@ -8,7 +8,7 @@ const ARGS = [
 	// MapLibre needs WebGL, and a test machine has no graphics card.
 	'--enable-unsafe-swiftshader',
 	// No name can be looked up, so neither a page nor Chromium itself gets off this machine.
-	'--host-resolver-rules=MAP *.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+	'--host-resolver-rules=MAP ridge.internal 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
 	'--no-proxy-server',
 ]
 

@@ -63,18 +63,6 @@ function Tab({ id, label, icon, selected, unread, onPress, style }) {
 		>
 			<View style={[styles.pill, selected && styles.selected]}>
 				<Icon icon={icon} color={color} />
-				{unread > 0 && (
-					<View style={styles.badge} testID="unread-badge">
-						<Text
-							variant="caption"
-							color="onPrimary"
-							medium
-							allowFontScaling={false}
-						>
-							{unread > MAX_BADGE ? `${MAX_BADGE}+` : unread}
-						</Text>
-					</View>
-				)}
 			</View>
 			<Text
 				variant="caption"
@@ -85,6 +73,18 @@ function Tab({ id, label, icon, selected, unread, onPress, style }) {
 			>
 				{label}
 			</Text>
+			{unread > 0 && (
+				<View style={styles.badge} testID="unread-badge">
+					<Text
+						variant="caption"
+						color="onPrimary"
+						medium
+						allowFontScaling={false}
+					>
+						{unread > MAX_BADGE ? `${MAX_BADGE}+` : unread}
+					</Text>
+				</View>
+			)}
 		</Touchable>
 	)
 }
@@ -114,8 +114,10 @@ const useStyles = makeStyles(({ colors }) => ({
 	selected: { backgroundColor: colors.primarySurface },
 	badge: {
 		position: 'absolute',
-		top: -2,
-		left: 32,
+		top: '50%',
+		left: '50%',
+		marginTop: -30,
+		marginLeft: space.xs,
 		minWidth: 20,
 		paddingHorizontal: 5,
 		alignItems: 'center',
