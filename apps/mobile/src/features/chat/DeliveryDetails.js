@@ -47,7 +47,7 @@ export function DeliveryDetails({ message }) {
 				<MemberRow
 					key={member.deviceId}
 					member={member}
-					value="Not yet"
+					value="Not confirmed"
 					testID="delivery-waiting"
 					trailing={
 						<IconButton

@@ -12,7 +12,7 @@ export const RECEIPTS = {
 	sent: {
 		icon: Check,
 		label: 'Sent',
-		meaning: 'A node has it, but no teammate yet',
+		meaning: 'A node has it. No teammate has confirmed yet',
 	},
 	delivered: {
 		icon: CheckCheck,
