@@ -84,7 +84,7 @@ export async function startTestMesh(t, options = {}) {
 /** The mesh layer alone, in memory and on a manual clock. The same seed gives the same run. */
 export async function memoryMesh(options = {}) {
 	const { shape = 'chain', size = 2, seed = 1 } = options
-	const { conditions, channelKbps } = options
+	const { conditions, channelKbps, dial = true } = options
 	const pairs = pairsOf(shape, size)
 	const clock = new ManualClock()
 	const network = new MemoryNetwork({ clock, seed, channelKbps })
@@ -99,6 +99,7 @@ export async function memoryMesh(options = {}) {
 	)
 	const meshSecret = crypto.randomBytes(32)
 	const meshes = []
+	const parts = []
 	const lines = []
 
 	/** Starts node `index`, after a power cut if it was running. */
@@ -108,7 +109,7 @@ export async function memoryMesh(options = {}) {
 		const hash = createHash('sha256').update(`${seed} ${name}`).digest('hex')
 		const scope = new Scope(clock)
 		const transport = network.transport(addressOf(index))
-		const { mesh, neighbours } = assembleMesh({
+		const assembled = assembleMesh({
 			clock: scope.clock,
 			crypto,
 			log: createLog((line) => lines.push(`${name} ${line}`)),
@@ -116,8 +117,10 @@ export async function memoryMesh(options = {}) {
 			transport,
 			addresses: () => [`ws://${name}:4780`],
 		})
+		const { mesh, neighbours } = assembled
+		parts[index] = { ...assembled, clock: scope.clock, crypto }
 		for (const [called, caller] of pairs) {
-			if (caller === index) mesh.addPeer(addressOf(called))
+			if (dial && caller === index) mesh.addPeer(addressOf(called))
 		}
 		mesh.close = () => {
 			scope.close()
@@ -144,7 +147,8 @@ export async function memoryMesh(options = {}) {
 	}
 
 	for (const index of range(size)) start(index)
-	await advanceUntil(() => meshes.every((mesh) => seesAll(mesh, size, pairs)))
-	const parts = { clock, network, meshes, lines, start, advanceUntil }
-	return { ...parts, ...withLookup(pairs, links) }
+	const isReady = (mesh) => !dial || seesAll(mesh, size, pairs)
+	await advanceUntil(() => meshes.every(isReady))
+	const world = { clock, network, meshes, parts, lines, start, advanceUntil }
+	return { ...world, ...withLookup(pairs, links) }
 }

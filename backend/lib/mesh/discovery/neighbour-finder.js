@@ -9,6 +9,7 @@ const BEACON_EVERY_MS = 15_000
 const KEEP_MS = 60 * 60 * 1000
 /** Time for the nodes in between to link up and report a far one. */
 const FAR_GRACE_MS = 10_000
+const HANG_UP_SPREAD_MS = 10_000
 
 /**
  * Sends beacons, and dials the nodes whose beacons it hears. Over batman-adv every node hears
@@ -47,17 +48,27 @@ export class NeighbourFinder {
 	}
 
 	async #consider({ nodeId, radios }, address) {
-		const { neighbours, graph } = this.#options
+		const { neighbours } = this.#options
 		if (await this.#isInRange(radios)) {
 			neighbours.dial(address, { nodeId, keepMs: KEEP_MS })
 		} else if (this.#staysUnreachable(nodeId)) {
 			// The radios in between run no node of ours, so batman-adv must carry the link.
 			neighbours.dial(address, { nodeId, keepMs: FAR_GRACE_MS })
 		} else {
-			// A link that batman-adv carries over other nodes would use their air twice.
+			this.#release(nodeId, address)
+		}
+	}
+
+	/** A link that batman-adv carries over other nodes would use their air twice. */
+	#release(nodeId, address) {
+		const { clock, crypto, neighbours, graph } = this.#options
+		neighbours.release(address, { nodeId, hangUp: false })
+		if (!neighbours.get(nodeId)) return
+		// All hear a beacon at once, and two links may each be the other's only detour.
+		clock.after((crypto.randomBytes(1)[0] / 256) * HANG_UP_SPREAD_MS, () => {
 			const hangUp = graph.routes.hasDetour(nodeId)
 			neighbours.release(address, { nodeId, hangUp })
-		}
+		})
 	}
 
 	#isOwn(host) {

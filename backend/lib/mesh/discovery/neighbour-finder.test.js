@@ -29,7 +29,11 @@ function startFinder({ isReachable }) {
 			radios: async () => ['02:00:00:00:00:01'],
 			neighbours: async () => [{ mac: NEAR.radios[0] }],
 		},
-		neighbours: { dial: (address) => dialled.push(address), release() {} },
+		neighbours: {
+			dial: (address) => dialled.push(address),
+			get() {},
+			release() {},
+		},
 		graph: {
 			routes: { nextHop: () => isReachable, hasDetour: () => isReachable },
 		},

@@ -78,10 +78,10 @@ export class LinkReports {
 			.ids()
 			.sort()
 			.map((to) => {
-				const { figures } = this.#neighbours.get(to).link
-				const { lossOut: loss, rttMs, throughputKbps } = figures
+				const { figures, agreedKbps } = this.#neighbours.get(to).link
+				const { lossOut: loss, rttMs } = figures
 				const cost = costOf(figures, old.find((link) => link.to === to)?.cost)
-				return { to, cost, loss, rttMs, throughputKbps }
+				return { to, cost, loss, rttMs, throughputKbps: agreedKbps }
 			})
 		const version = ++this.#version
 		return { id: this.#nodeId, version, ...this.#describe(), links }

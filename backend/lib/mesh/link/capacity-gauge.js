@@ -1,6 +1,8 @@
 import { MAX_RATE } from './pacer.js'
 
 const SAMPLES = 3
+/** A stall at either end spoils a sample, so it takes two this close to be believed. */
+const AGREEMENT = 1.5
 /** In probe intervals, so that a dense mesh measures each link less often. */
 const SETTLED_GAP = 60
 
@@ -13,6 +15,9 @@ export class CapacityGauge {
 	#measuredAt
 	#attempts = 0
 	#pair = null
+	#count = 0
+	/** Like `rate`, but null until samples agree: the figure to show to people. */
+	agreedRate = null
 
 	constructor(now) {
 		this.#measuredAt = now
@@ -26,9 +31,9 @@ export class CapacityGauge {
 
 	isDue(now, { intervalMs, neighbours }) {
 		const crowd = Math.max(0, neighbours - 2) / 4
-		const early =
-			this.#samples.length * 2 * neighbours + crowd + this.#attempts / 4
-		const gap = this.#samples.length < SAMPLES ? early : SETTLED_GAP
+		const early = this.#count * 2 * neighbours + crowd + this.#attempts / 4
+		const isSettled = this.#count >= SAMPLES && this.agreedRate !== null
+		const gap = isSettled ? SETTLED_GAP : Math.min(early, SETTLED_GAP)
 		return now - this.#measuredAt >= gap * intervalMs
 	}
 
@@ -59,6 +64,13 @@ export class CapacityGauge {
 	}
 
 	#add(rate) {
-		if (rate > 0) this.#samples = [...this.#samples, rate].slice(-SAMPLES)
+		if (!(rate > 0)) return
+		this.#count++
+		this.#samples = [...this.#samples, rate].slice(-SAMPLES)
+		const median = this.rate
+		const near = this.#samples.filter(
+			(sample) => sample < median * AGREEMENT && sample > median / AGREEMENT,
+		)
+		if (near.length > 1) this.agreedRate = median
 	}
 }

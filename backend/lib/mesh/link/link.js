@@ -64,6 +64,12 @@ export class Link {
 		return this.#clock.monotonic() < this.#scheduler.talkEndsAt
 	}
 
+	/** Slower to appear than the figure that pacing goes by, and surer. */
+	get agreedKbps() {
+		const { agreedRate } = this.#path.gauge
+		return agreedRate && Math.round(agreedRate * 8)
+	}
+
 	send(message) {
 		const isBatched =
 			message.replaces !== undefined && this.#path.pacer.isCongested
