@@ -78,6 +78,9 @@ export async function createClient(
 		get outbox() {
 			return running.outbox
 		},
+		get inbox() {
+			return running.inbox
+		},
 
 		/** Leaves the phone as it was when the app was installed. */
 		async clearAll() {

@@ -65,6 +65,7 @@ export async function startFeatures({ vault, membership, events, ...parts }) {
 	return {
 		features,
 		outbox,
+		inbox: context.inbox,
 		erase: () => each('erase'),
 		async close() {
 			if (scope.closed) return

@@ -182,6 +182,54 @@ test('a full phone says so, sends no receipt, and catches up once it has room', 
 	assert.deepEqual(await textsOf(bravo), ['do not lose me'])
 })
 
+test('an edit that a full phone cannot save leaves the earlier version queued', async (t) => {
+	const node = await startTestNode(t)
+	const alpha = await startTestPhone(t, node)
+	await untilAcked(alpha)
+	alpha.link.disconnect()
+	const id = await alpha.annotations.saveMarker({
+		title: 'Camp',
+		lat: 1,
+		lon: 2,
+	})
+
+	alpha.ports.storage.full = true
+	await assert.rejects(
+		alpha.annotations.saveMarker({ id, title: 'Hut' }),
+		/could not save/,
+	)
+	alpha.ports.storage.full = false
+	alpha.link.connect(node.address)
+	const { store } = (await bravoOn(t, node)).annotations
+	const { title } = await until(() => store.getState().markers[0])
+	assert.equal(title, 'Camp')
+})
+
+test('a phone that is connected only for moments never fetches the same item twice', async (t) => {
+	const node = await startTestNode(t)
+	const alpha = await startTestPhone(t, node)
+	await alpha.chat.send('missed')
+	await untilAcked(alpha)
+	const received = t.mock.method(node.envelopes, 'markReceived')
+	const ports = memoryPorts({ clock: new ManualClock() })
+	const bravo = await bravoOn(t, node, { ports })
+	await until(() =>
+		received.mock.calls.some((call) => call.arguments[0] === bravo.deviceId),
+	)
+	await alpha.chat.send('live')
+	await untilTexts(bravo, ['missed', 'live'])
+	await bravo.close()
+
+	const fetched = t.mock.method(node.envelopes, 'after')
+	const again = await bravoOn(t, node, { ports })
+	await until(() => again.inbox.isCaughtUp)
+	const rows = fetched.mock.calls.flatMap(({ result }) => result)
+	assert.deepEqual(
+		rows.filter(({ kind }) => kind === 'msg'),
+		[],
+	)
+})
+
 test('a phone that stops reading costs the node little, and misses nothing', async (t) => {
 	const [node, tap] = [await startTestNode(t), createTap()]
 	const alpha = await startTestPhone(t, node)

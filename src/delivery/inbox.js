@@ -27,11 +27,20 @@ export class Inbox {
 		this.#context = context
 		const { link } = context
 		link.onConnected(() => this.#start().catch(context.ports.reportError))
-		link.onDisconnected(() => (this.#feed = undefined))
+		link.onDisconnected(() => {
+			const feed = this.#feed
+			this.#feed = undefined
+			if (feed?.cancelSave) this.#save(feed)
+		})
 		link.on('history', (page) => this.#enqueue({ ...page, live: false }))
 		for (const kind of Object.keys(ENVELOPE_KINDS)) {
 			link.on(kind, (frame) => this.#enqueue({ ...frame, live: true }))
 		}
+	}
+
+	/** True once all that the node held at this connection is stored. */
+	get isCaughtUp() {
+		return Boolean(this.#feed?.caughtUp)
 	}
 
 	/** `store(items)` must be idempotent, resolve once they are saved, and throw if they are not. */
@@ -73,7 +82,9 @@ export class Inbox {
 		for (const { live, cursor, done } of frames) {
 			if (!live) feed.caughtUp = done
 			if (cursor && (!live || feed.caughtUp)) this.#advance(feed, cursor)
-			if (!live && !done) this.#pull(feed)
+			if (live) continue
+			if (!done) this.#pull(feed)
+			else if (feed.cancelSave) this.#save(feed)
 		}
 	}
 
@@ -109,15 +120,22 @@ export class Inbox {
 	}
 
 	#advance(feed, cursor) {
-		const { clock, teamData, link, ports } = this.#context
+		// A feature that is closing may resolve without storing.
+		if (feed !== this.#feed) return
 		feed.cursor = cursor
-		feed.saving ??= clock.after(SAVE_CURSOR_AFTER_MS, () => {
-			feed.saving = undefined
-			const { key, keyId, cursor } = feed
-			teamData.set(key, { keyId, cursor }).catch(ports.reportError)
-			// Tells the node what its disk cap may now evict.
-			if (feed === this.#feed) link.send('stored', { cursor })
-		})
+		feed.cancelSave ??= this.#context.clock.after(SAVE_CURSOR_AFTER_MS, () =>
+			this.#save(feed),
+		)
+	}
+
+	#save(feed) {
+		const { teamData, link, ports } = this.#context
+		const { key, keyId, cursor } = feed
+		feed.cancelSave()
+		feed.cancelSave = undefined
+		teamData.set(key, { keyId, cursor }).catch(ports.reportError)
+		// Tells the node what its disk cap may now evict.
+		link.send('stored', { cursor })
 	}
 
 	#stall(feed, error) {

@@ -65,6 +65,7 @@ export class Outbox extends EventEmitter {
 		const { clock, teamData } = this.#context
 		const order = ++this.#lastOrder
 		const item = { id, kind, body, slot, order, createdAt: clock.now() }
+		const replaced = this.#replacedBy(item)
 		const entry = this.#add(item)
 		const saved = teamData.set(storageKey(item), item)
 		this.#announce(item, 'queued')
@@ -72,6 +73,11 @@ export class Outbox extends EventEmitter {
 			await saved
 		} catch (error) {
 			this.#remove(entry)
+			// The disk still holds the older item, which must still go.
+			if (replaced?.stored && !this.#replacedBy(item)) {
+				this.#add(replaced.item).stored = true
+			}
+			this.#flush()
 			throw error
 		}
 		entry.stored = true
@@ -125,8 +131,12 @@ export class Outbox extends EventEmitter {
 		await this.#context.teamData.delete(storageKey(entry.item))
 	}
 
+	#replacedBy(item) {
+		return this.#entries.get(this.#idBySlot.get(item.slot) ?? item.id)
+	}
+
 	#add(item) {
-		const replaced = this.#entries.get(this.#idBySlot.get(item.slot) ?? item.id)
+		const replaced = this.#replacedBy(item)
 		if (replaced) this.#remove(replaced)
 		const entry = { item, stored: false, inFlight: 0, waitedMs: 0 }
 		this.#entries.set(item.id, entry)
