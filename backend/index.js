@@ -1,5 +1,6 @@
 import { hostname } from 'node:os'
 import { systemClock } from '../src/clock/system-clock.js'
+import { UserError } from '../src/errors.js'
 import { isLoopback } from '../src/link/address.js'
 import { DEFAULT_PORT } from '../src/protocol/limits.js'
 import { assembleNode } from './assemble.js'
@@ -11,6 +12,7 @@ import { createLog } from './lib/log.js'
 import { nodeCrypto } from './lib/node-crypto.js'
 
 const ALL_INTERFACES = '0.0.0.0'
+const MAX_PORT = 65535
 
 /**
  * Runs a node. Resolves, once it is ready, to its services and where to reach it.
@@ -30,6 +32,12 @@ export async function startNode({
 	webRoot,
 	...rest
 }) {
+	if (meshPort > MAX_PORT) {
+		throw new UserError(
+			'no_mesh_port',
+			`There is no port after ${port}. Name one with --mesh-port`,
+		)
+	}
 	const cleanups = []
 	async function close() {
 		while (cleanups.length) await cleanups.pop()()

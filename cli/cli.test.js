@@ -9,6 +9,7 @@ import {
 	spawnNode,
 	spawnPhone,
 	startTestNode,
+	startTestPhone,
 	temporaryDir,
 } from '../testing/index.js'
 
@@ -70,6 +71,9 @@ test('each mistake is one line that names its cause', async (t) => {
 		[node('--port', running.port), /Port \d+ is in use/],
 		[node('--mesh-port', running.mesh.port), /in use/],
 		[node('--port', '47 80'), /whole number/],
+		[node('--port', 65535), /Name one with --mesh-port/],
+		[node('--mesh', ''), /--mesh .* is empty/],
+		[phone('--data', ' '), /--data .* is empty/],
 		[
 			node('--data', join(file, 'below')),
 			/Cannot write to the data folder .*below: not a directory/,
@@ -184,6 +188,23 @@ test('join adopts a mesh file however it was saved, and keeps the earlier mesh',
 	await joined.close()
 	copyFileSync(join(second.dir, 'mesh.json'), second.meshFile)
 	assert.equal((await joined.restart()).identity.nodeId, second.identity.nodeId)
+})
+
+test('join mends a damaged mesh file', async (t) => {
+	const [first, dataDir] = [await startTestNode(t), temporaryDir(t)]
+	writeFileSync(join(dataDir, 'mesh.json'), '')
+	await finish(t, ['node', 'join', first.meshFile, '--data', dataDir])
+	const joined = await startTestNode(t, { dataDir })
+	assert.equal(joined.identity.meshId, first.identity.meshId)
+})
+
+test('a node carries on when its log cannot be written', async (t) => {
+	const node = await spawnNode(t)
+	node.child.stdout.destroy()
+	// Each phone that joins is a line in the log.
+	await startTestPhone(t, node)
+	await startTestPhone(t, node, { callsign: 'Bravo' })
+	assert.equal(node.child.exitCode, null)
 })
 
 test('reset-team on a running node closes the team, and lets the next phone create it', async (t) => {

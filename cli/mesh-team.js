@@ -5,6 +5,7 @@ import ensureError from 'ensure-error'
 import { register as registerDemo } from './demo/command.js'
 import { register as registerMaps } from './maps.js'
 import { register as registerNode } from './node/command.js'
+import { exitWhenOutputFails } from './output.js'
 import { register as registerPhone } from './phone/command.js'
 
 const { version, description } = JSON.parse(
@@ -29,12 +30,7 @@ for (const register of [
 	register(program)
 }
 
-// A reader that has gone, as with `| head`, is no error.
-process.stdout.on('error', (error) => {
-	if (error.code !== 'EPIPE') throw error
-	process.exit(0)
-})
-
+exitWhenOutputFails()
 try {
 	await program.parseAsync()
 } catch (error) {

@@ -41,16 +41,23 @@ export function openDataFolder({ dataDir, meshFile }) {
 	})
 }
 
+function keepEarlierMeshFile(dataDir) {
+	try {
+		const earlier = readMeshFile(meshFileIn(dataDir))
+		const dir = meshDirOf(dataDir, earlier)
+		if (existsSync(dir)) writeMeshFile(meshFileIn(dir), earlier)
+	} catch (error) {
+		// Joining is how a damaged file is mended.
+		if (error.code !== 'not_a_mesh_file') throw error
+	}
+}
+
 /** Returns the mesh's id. The earlier mesh's file is kept beside its data. */
 export function joinMesh({ dataDir, meshFile }) {
 	const meshSecret = readMeshFile(meshFile)
 	const path = meshFileIn(dataDir)
 	inDataFolder(dataDir, () => {
-		if (existsSync(path)) {
-			const earlier = readMeshFile(path)
-			const dir = meshDirOf(dataDir, earlier)
-			if (existsSync(dir)) writeMeshFile(meshFileIn(dir), earlier)
-		}
+		if (existsSync(path)) keepEarlierMeshFile(dataDir)
 		openMeshDir(dataDir, meshSecret).db.close()
 		writeMeshFile(path, meshSecret)
 	})

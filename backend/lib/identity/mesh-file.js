@@ -29,7 +29,7 @@ export function readMeshFile(path) {
 	const secret = v.safeParse(secretSchema, file.success && file.output.secret)
 	if (secret.success) return new Uint8Array(Buffer.from(secret.output, 'hex'))
 	throw new UserError(
-		'mesh_file',
+		'not_a_mesh_file',
 		`${path} is not a mesh file. Copy mesh.json, unchanged, from the first node’s data folder`,
 	)
 }
