@@ -3,7 +3,7 @@ import { explainRefusal } from '../../src/team/refusals.js'
 
 const HINTS = {
 	other_team: 'Run again with --join-team to move to it',
-	no_team: 'Run again with --create-team to create it',
+	no_team: 'Run again with --create-team and the passphrase to create it',
 }
 
 /** The `link` and `notice` events, and the team's own commands. */
@@ -28,6 +28,7 @@ export function attach({ client, print }) {
 			passphrase: {
 				fields: { passphrase: v.string() },
 				async run({ passphrase }) {
+					await client.link.outcome()
 					await client.team.changePassphrase(passphrase)
 					print('notice', { text: 'The team’s passphrase is changed' })
 				},

@@ -146,8 +146,8 @@ export class Link {
 		try {
 			if (first) return await this.#dial([first])
 		} catch (error) {
-			// Without a team, any other node that answered would be a guess.
-			if (!this.#admission.isPinned || search !== this.#search) throw error
+			if (!this.#admission.acceptsOtherNodes || search !== this.#search)
+				throw error
 		}
 		const candidates = await this.#book.candidates()
 		if (search !== this.#search) throw notConnected()

@@ -26,6 +26,11 @@ export class Admission {
 		return Boolean(this.#options.membership.mesh)
 	}
 
+	/** Without a team, or on the way to another, any node but the one named would be a guess. */
+	get acceptsOtherNodes() {
+		return this.isPinned && !this.intent.join
+	}
+
 	checkReady() {
 		if (this.#options.profile.store.getState().callsign) return
 		throw new UserError('invalid_field', 'Enter a callsign')
