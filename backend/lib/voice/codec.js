@@ -64,7 +64,7 @@ function warmUp(codec) {
 	isWarm = true
 	const buzz = new Int16Array(frameSize).map((_, at) => (at % 120) * 100 - 6000)
 	for (let block = 0; block < WARM_UP_BLOCKS; block++) {
-		codec.decode(codec.encode(buzz, 14_000))
+		codec.decode(codec.encode(buzz, 13_000))
 	}
 	codec.conceal()
 }

@@ -90,5 +90,6 @@ export function opusBitrate({ links, path }) {
 	const loss = Math.max(0, ...links.map((link) => link.lossOut))
 	const budget = Math.min(...links.map(budgetKbps))
 	if (loss > 0.55 || budget < 35) return 9000
-	return loss > 0.12 || budget < 45 || path.isCrowded ? 11_000 : 14_000
+	if (loss > 0.12) return 10_000
+	return budget < 45 || path.isCrowded ? 11_000 : 13_000
 }
