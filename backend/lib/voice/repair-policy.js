@@ -7,6 +7,7 @@ const CLEAN_WINDOW_MS = BLOCK_MS + 10
 /** Queues come and go on a crowded channel, too fast to measure, and each hop meets them anew. */
 const CROWDED_HOP_MS = 40
 const LOSSY_FROM = 0.02
+const SLOW_UNDER_KBPS = 200
 /** Copies are added until no more frames than this stay missing. */
 const GOOD_ENOUGH = 0.03
 /** Any more would not fit the budget. */
@@ -29,6 +30,9 @@ const clamp = (value, min, max) => Math.max(min, Math.min(max, value))
 
 export const isLossy = (link) => link.lossIn >= LOSSY_FROM
 
+/** A piece of a photo ahead of a frame holds it up as long as a repeat would. */
+const isSlow = (link) => (link.throughputKbps ?? Infinity) < SLOW_UNDER_KBPS
+
 /** All nodes in range share one channel, and a transmission crosses it once for each of them. */
 export function isCrowded({ otherNodes, links }) {
 	const rates = links.map((link) => link.throughputKbps ?? USUAL_CHANNEL_KBPS)
@@ -40,7 +44,7 @@ export function isCrowded({ otherNodes, links }) {
 
 export const extendPath = (path, link) => ({
 	...path,
-	isLossy: path.isLossy || isLossy(link),
+	isLossy: path.isLossy || isLossy(link) || isSlow(link),
 	delayMs: path.delayMs + (path.isCrowded ? CROWDED_HOP_MS : link.rttMs / 2),
 })
 
