@@ -17,7 +17,8 @@ export async function encodeJpeg(uri, { edge, quality }) {
 			compressionMethod: 'auto',
 			maxWidth: edge,
 			maxHeight: edge,
-			quality,
+			// iOS falls back to 0.8 for a number that a 32-bit float cannot hold exactly.
+			quality: Math.fround(quality),
 			input: byValue ? 'base64' : 'uri',
 			output: 'jpg',
 			// Asked for a file, it copies the GPS tags, or hands back the original if that is smaller.

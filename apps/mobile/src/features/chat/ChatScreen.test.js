@@ -118,7 +118,11 @@ test('a gallery picture is compressed, stripped and sent, and its cached copy is
 
 	expect(Compressor.compress.mock.calls[0]).toEqual([
 		source,
-		expect.objectContaining({ maxWidth: 1280, maxHeight: 1280, quality: 0.6 }),
+		expect.objectContaining({
+			maxWidth: 1280,
+			maxHeight: 1280,
+			quality: Math.fround(0.6),
+		}),
 	])
 	const [{ id, photo }] = client.chat.store.getState().messages
 	expect([...(await client.chat.readPhoto(id))]).toEqual([...jpeg])
