@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import {
+	fireEvent,
+	screen,
+	userEvent,
+	waitFor,
+} from '@testing-library/react-native'
 import { Directory, File, Paths } from 'expo-file-system'
 import { dismissAllNotificationsAsync } from 'expo-notifications'
 import { keychain } from 'expo-secure-store'
@@ -7,7 +12,8 @@ import { files } from '@/platform/files'
 import { renderScreen } from '../../../testing/render-screen'
 import { SettingsScreen } from './SettingsScreen'
 
-const press = async (id) => fireEvent.press(await screen.findByTestId(id))
+// fireEvent would wait for a handler that is itself waiting for an answer.
+const press = async (id) => userEvent.press(await screen.findByTestId(id))
 
 test('callsign, color, units and trail length are saved', async () => {
 	const { client } = await renderScreen(<SettingsScreen />)
