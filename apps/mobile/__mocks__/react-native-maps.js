@@ -1,4 +1,14 @@
-import { createElement, useImperativeHandle } from 'react'
+import {
+	createElement,
+	useEffect,
+	useImperativeHandle,
+	useRef,
+	useState,
+} from 'react'
+
+/** A ring is copied onto the main thread's stack of 1 MB, at 16 bytes a point. */
+const STACK_POINTS = 60_000
+const IMAGE_LOAD_MS = 100
 
 export const mapCommands = {
 	animateCamera: jest.fn(),
@@ -7,9 +17,31 @@ export const mapCommands = {
 }
 /** Called with the marker's identifier and the coordinate. */
 export const setCoordinates = jest.fn()
+/** Bottom first, each as `{ name, props, isLoaded }`. MapKit stacks them in the order added. */
+export const overlayStack = new Set()
 
 const overlay = (name) =>
 	function NativeOverlay(props) {
+		const rings = name === 'Polygon' ? [props.coordinates, ...props.holes] : []
+		if (rings.some((ring) => ring.length > STACK_POINTS)) {
+			throw new Error('The ring overflows the native stack')
+		}
+		const first = useRef(props)
+		useEffect(() => {
+			const entry = { name, props: first.current, isLoaded: name !== 'Overlay' }
+			overlayStack.add(entry)
+			// The library adds an image again once it has loaded.
+			const loading =
+				!entry.isLoaded &&
+				setTimeout(() => {
+					overlayStack.delete(entry)
+					overlayStack.add(Object.assign(entry, { isLoaded: true }))
+				}, IMAGE_LOAD_MS)
+			return () => {
+				clearTimeout(loading)
+				overlayStack.delete(entry)
+			}
+		}, [])
 		return createElement(name, { testID: name, ...props })
 	}
 
@@ -26,7 +58,17 @@ export function Marker({ ref, ...props }) {
 	return createElement('Marker', props)
 }
 
-export default function MapView({ ref, ...props }) {
+/** Like the library, it has no children until the map is ready. */
+export default function MapView({ ref, children, onMapReady, ...props }) {
+	const [isReady, setReady] = useState(false)
 	useImperativeHandle(ref, () => mapCommands)
-	return createElement('MapView', { testID: 'native-map', ...props })
+	function becomeReady() {
+		setReady(true)
+		onMapReady()
+	}
+	return createElement(
+		'MapView',
+		{ testID: 'native-map', onMapReady: becomeReady, ...props },
+		isReady ? children : null,
+	)
 }

@@ -197,5 +197,7 @@ test('map layers reach the native map in order, and no hosted map does', async (
 			corners,
 		)
 		expect(screen.queryByTestId('source-layer/far')).toBeNull()
+		const [zones] = screen.getByTestId('source-overlay').children
+		expect(zones.props.beforeId).toBe('accuracy/fill')
 	}
 })

@@ -148,16 +148,19 @@ const UserLayers = memo(function UserLayers({ layers, theme }) {
 	)
 })
 
+/** After a change of theme the library adds its sources back in no order. */
+function layerAbove(name, theme) {
+	if (name === 'grid') return ABOVE_GRID
+	const next = SHAPE_NAMES[SHAPE_NAMES.indexOf(name) + 1]
+	return next && shapeLayers(next, theme)[0].id
+}
+
 const Shape = memo(function Shape({ scene, name, theme }) {
 	const data = useStore(scene.shapes, (shapes) => shapes[name])
 	const layers = useMemo(
 		() =>
 			shapeLayers(name, theme).map((layer) => (
-				<Layer
-					key={layer.id}
-					{...layer}
-					beforeId={name === 'grid' ? ABOVE_GRID : undefined}
-				/>
+				<Layer key={layer.id} {...layer} beforeId={layerAbove(name, theme)} />
 			)),
 		[name, theme],
 	)

@@ -14,6 +14,7 @@ import {
 	use,
 	useEffect,
 	useLayoutEffect,
+	useReducer,
 	useRef,
 	useState,
 } from 'react'
@@ -28,6 +29,8 @@ import { AppleGround, AppleLayer, coversView, NoAppleMap } from './AppleGround'
 export const SHAPE_INTERVAL_MS = 500
 /** The map reports a tap on a pin as well, once it knows that no second tap follows. */
 const ECHO_MS = 600
+/** An image is added again, over everything, when it has loaded, and no event tells of that. */
+const IMAGES_LOADED_MS = 1500
 
 const PinPress = createContext(null)
 const pointOf = ({ nativeEvent: { coordinate } }) => ({
@@ -104,6 +107,12 @@ function AppleMap({ scene, theme, layers, onPress, onLongPress, onReady }) {
 	const layersKey = `${groundKey}/${drawn.map(({ id }) => id)}`
 	// For the same reason a redrawn grid would land on top of a map layer.
 	const hasMap = drawn.some((layer) => coversView(layer, view))
+	const hasImages = isLoaded && drawn.some(({ type }) => type === 'image')
+	const linesKey = useKeyAfterImages(hasImages && layersKey)
+	const layersOf = (...types) =>
+		drawn
+			.filter(({ type }) => types.includes(type))
+			.map((layer) => <AppleLayer key={layer.id} layer={layer} />)
 
 	function pressPin(event) {
 		pinPressedAt.current = performance.now()
@@ -132,20 +141,32 @@ function AppleMap({ scene, theme, layers, onPress, onLongPress, onReady }) {
 			<NoAppleMap />
 			<AppleGround key={groundKey} theme={theme} showsOutline={showsOutline} />
 			<Fragment key={layersKey}>
-				{drawn.map((layer) => (
-					<AppleLayer key={layer.id} layer={layer} />
-				))}
-				{SHAPE_NAMES.filter((name) => name !== 'grid' || !hasMap).map(
-					(name) => (
-						<Shape key={name} scene={scene} name={name} />
-					),
-				)}
+				{layersOf('raster', 'image')}
+				<Fragment key={linesKey}>
+					{layersOf('geojson')}
+					{SHAPE_NAMES.filter((name) => name !== 'grid' || !hasMap).map(
+						(name) => (
+							<Shape key={name} scene={scene} name={name} />
+						),
+					)}
+				</Fragment>
 			</Fragment>
 			<PinPress value={pressPin}>
 				<Pins scene={scene} Anchor={Anchor} />
 			</PinPress>
 		</MapView>
 	)
+}
+
+/** Changes once after each new set of images, so that zones and trails go back on top of them. */
+function useKeyAfterImages(imagesKey) {
+	const [key, advance] = useReducer((count) => count + 1, 0)
+	useEffect(() => {
+		if (!imagesKey) return undefined
+		const timer = setTimeout(advance, IMAGES_LOADED_MS)
+		return () => clearTimeout(timer)
+	}, [imagesKey])
+	return key
 }
 
 const Shape = memo(function Shape({ scene, name }) {

@@ -3,10 +3,18 @@ import { Polygon, Polyline } from 'react-native-maps'
 
 import { IMPORTED_LOOK } from './imported-look'
 
+/** The library copies a ring onto the native stack, which about 60,000 points overflow. */
+const MAX_RING_POINTS = 20_000
+
 export const coordinateOf = ([lon, lat]) => ({
 	latitude: lat,
 	longitude: wrapLongitude(lon),
 })
+
+function ringOf(points) {
+	const step = Math.ceil(points.length / MAX_RING_POINTS)
+	return points.filter((_, i) => i % step === 0).map(coordinateOf)
+}
 
 /** MapKit takes opacity only as part of a color. */
 const withOpacity = (hex, opacity) =>
@@ -64,7 +72,7 @@ export function overlaysOf(geometry, properties, key) {
 		}
 		// Points are pins, which the scene thins out.
 		if (type === 'Point') return null
-		const [outer, ...holes] = coordinates.map((ring) => ring.map(coordinateOf))
+		const [outer, ...holes] = coordinates.map(ringOf)
 		return (
 			<Polygon
 				key={`${key}/${i}/area`}
