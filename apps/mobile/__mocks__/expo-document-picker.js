@@ -1,0 +1,4 @@
+export const getDocumentAsync = jest.fn(async () => ({
+	canceled: true,
+	assets: null,
+}))
