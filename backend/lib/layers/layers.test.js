@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs'
 import { request } from 'node:http'
 import { join } from 'node:path'
 import { test } from 'node:test'
-import { gzipSync } from 'node:zlib'
+import { deflateSync, gzipSync } from 'node:zlib'
 import {
 	kml,
 	pickedFile,
@@ -57,13 +57,20 @@ test('a file sent to the node is served to the team, also after a restart, until
 
 test('compressed vector tiles reach the map as plain ones', async (t) => {
 	const phone = await startMapPhone(t, await startTestNode(t))
-	const tile = { z: 0, x: 0, y: 0, bytes: gzipSync(vectorTile('water')) }
-	const layer = await phone.layers.importFile(valleyFile(t, [tile]), 'node')
-	assert.deepEqual(layer.vectorLayers, ['water'])
-	assert.deepEqual(
-		(await phone.tile(layer.id, tile)).bytes,
-		vectorTile('water'),
-	)
+	// Android's HTTP client undoes only gzip, so zlib is undone on the node.
+	for (const [compress, encoding] of [
+		[gzipSync, 'gzip'],
+		[deflateSync, null],
+	]) {
+		const tile = { z: 0, x: 0, y: 0, bytes: compress(vectorTile('water')) }
+		const layer = await phone.layers.importFile(valleyFile(t, [tile]), 'node')
+		assert.deepEqual(layer.vectorLayers, ['water'])
+		const { bytes, headers } = await phone.tile(layer.id, tile)
+		assert.deepEqual(
+			[bytes, headers.get('content-encoding')],
+			[vectorTile('water'), encoding],
+		)
+	}
 })
 
 test('a damaged, oversized or cut-off upload leaves no layer and no file', async (t) => {

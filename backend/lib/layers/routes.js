@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream'
 import { UserError } from '../../../src/errors.js'
+import { inflateTile } from '../../../src/maps/importer/vector-tile.js'
 import { sniffTile } from '../../../src/maps/tile-bytes.js'
 import { MAX_TILE_ZOOM } from '../../../src/maps/tile-grid.js'
 import { PIECE_BYTES } from './far-layers.js'
@@ -56,9 +57,10 @@ export async function layerRoutes(http, { layers, phones }) {
 		// A 404, unlike an empty answer, lets the map enlarge the tile above.
 		if (!bytes) return reply.code(404).send()
 		const { format, encoding } = sniffTile(bytes)
-		if (encoding) reply.header('content-encoding', encoding)
-		const type = MEDIA_TYPES[format] ?? 'application/octet-stream'
-		return reply.type(type).send(bytes)
+		reply.type(MEDIA_TYPES[format] ?? 'application/octet-stream')
+		// Android's HTTP client undoes only gzip.
+		if (encoding !== 'gzip') return reply.send(inflateTile(bytes))
+		return reply.header('content-encoding', encoding).send(bytes)
 	})
 
 	http.get('/layers/:id/file', async ({ params: { id } }, reply) => {
