@@ -3,7 +3,12 @@ import { Asker } from './asker.js'
 import { FrameStore } from './frame-store.js'
 import { Hop } from './hop.js'
 import { MAX_ASKED, encodeAsk, encodeFrames } from './packets.js'
-import { isCrowded, extendPath, repairWindowMs } from './repair-policy.js'
+import {
+	carriesBulk,
+	isCrowded,
+	extendPath,
+	repairWindowMs,
+} from './repair-policy.js'
 
 const SEND_OPTIONS = { lane: 'voice', reliable: false }
 /** No later packet will show that the last one was lost, so it is sent again. */
@@ -125,20 +130,22 @@ export class Relay {
 		return missing.slice(0, MAX_ASKED)
 	}
 
-	#hopTo({ id }) {
+	#hopTo(link) {
+		const { id } = link
 		if (!this.#hops.has(id)) {
-			const send = (frames) => this.#sendTo(id, this.#pack(frames))
+			const isBusy = carriesBulk(link)
+			const send = (frames) => this.#sendTo(id, this.#pack(frames, isBusy))
 			const hop = new Hop({ clock: this.#clock, frames: this.frames, send })
 			this.#hops.set(id, hop)
 		}
 		return this.#hops.get(id)
 	}
 
-	#pack(frames) {
+	#pack(frames, isBusy) {
 		const now = this.#clock.monotonic()
 		return encodeFrames({
 			claim: this.#claim,
-			path: this.path,
+			path: { ...this.path, isLossy: this.path.isLossy || isBusy },
 			lacking: this.#missing(),
 			frames: frames.map((frame) => ({ ...frame, ageMs: now - frame.madeAt })),
 		})

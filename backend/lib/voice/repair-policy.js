@@ -7,7 +7,9 @@ const CLEAN_WINDOW_MS = BLOCK_MS + 10
 /** Queues come and go on a crowded channel, too fast to measure, and each hop meets them anew. */
 const CROWDED_HOP_MS = 40
 const LOSSY_FROM = 0.02
-const SLOW_UNDER_KBPS = 200
+const BULK_FROM_BYTES = 4096
+/** A round trip measured in a busy moment stays high for long, and must not slow a clean path. */
+const MAX_CLEAN_DELAY_MS = 25
 /** Copies are added until no more frames than this stay missing. */
 const GOOD_ENOUGH = 0.03
 /** Any more would not fit the budget. */
@@ -30,8 +32,8 @@ const clamp = (value, min, max) => Math.max(min, Math.min(max, value))
 
 export const isLossy = (link) => link.lossIn >= LOSSY_FROM
 
-/** A piece of a photo ahead of a frame holds it up as long as a repeat would. */
-const isSlow = (link) => (link.throughputKbps ?? Infinity) < SLOW_UNDER_KBPS
+/** The pieces of a photo or a map can hold a frame up as long as a repeat would. */
+export const carriesBulk = (link) => link.queuedBytes > BULK_FROM_BYTES
 
 /** All nodes in range share one channel, and a transmission crosses it once for each of them. */
 export function isCrowded({ otherNodes, links }) {
@@ -44,14 +46,14 @@ export function isCrowded({ otherNodes, links }) {
 
 export const extendPath = (path, link) => ({
 	...path,
-	isLossy: path.isLossy || isLossy(link) || isSlow(link),
+	isLossy: path.isLossy || isLossy(link),
 	delayMs: path.delayMs + (path.isCrowded ? CROWDED_HOP_MS : link.rttMs / 2),
 })
 
 /** How long a frame may be held up on its way and still be played. */
 export function repairWindowMs(path) {
 	if (path.isCrowded) return REPAIR_BUDGET_MS + path.delayMs
-	const clean = CLEAN_WINDOW_MS + path.delayMs
+	const clean = CLEAN_WINDOW_MS + Math.min(MAX_CLEAN_DELAY_MS, path.delayMs)
 	return path.isLossy ? Math.max(clean, REPAIR_BUDGET_MS - path.delayMs) : clean
 }
 
