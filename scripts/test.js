@@ -41,7 +41,7 @@ async function exportNativeBundles() {
 
 async function browserTests() {
 	await ensureChromium()
-	return nodeTests(['e2e'], { concurrency: Math.ceil(WORKERS / 2) })
+	return nodeTests(['e2e'], { concurrency: 2 })
 }
 
 const NODE_FOLDERS = ['src', 'backend', 'cli', 'testing', 'bench']
@@ -77,15 +77,23 @@ if (unknown) {
 }
 
 const results = []
-for (const name of asked.length ? asked : Object.keys(LAYERS)) {
-	console.log(`\n=== ${name}`)
-	const started = performance.now()
-	const passed = await known[name]()
-	const seconds = Math.round((performance.now() - started) / 1000)
-	results.push({
-		passed,
-		line: `${name}: ${passed ? 'ok' : 'FAILED'}, ${seconds} s`,
-	})
+async function runInTurn(names) {
+	for (const name of names) {
+		console.log(`\n=== ${name}`)
+		const started = performance.now()
+		const passed = await known[name]()
+		const seconds = Math.round((performance.now() - started) / 1000)
+		const line = `${name}: ${passed ? 'ok' : 'FAILED'}, ${seconds} s`
+		results.push({ passed, line })
+	}
 }
+
+// These print little, and use the processor while the others wait on sockets and pages.
+const isQuiet = (name) => name === 'lint' || name === 'bundles'
+const chosen = asked.length ? asked : Object.keys(LAYERS)
+await Promise.all([
+	runInTurn(chosen.filter(isQuiet)),
+	runInTurn(chosen.filter((name) => !isQuiet(name))),
+])
 console.log(`\n${results.map(({ line }) => line).join('\n')}`)
 process.exit(results.every(({ passed }) => passed) ? 0 : 1)
