@@ -95,6 +95,6 @@ export async function createChat(context) {
 
 		/** Sends the receipts that are owed, and waits for the photos that are going up. */
 		flush: () => Promise.all([receipts.flush(), own.uploaded()]),
-		close: () => Promise.all([draft.flush(), thread.close()]),
+		close: () => thread.close(),
 	}
 }
